@@ -1,0 +1,82 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+// Imports run one way, from the top of this list to the bottom.
+const LAYERS = [
+  ['navigation', 'providers'],
+  ['screens'],
+  ['components', 'styles'],
+  ['hooks'],
+  ['session'],
+  ['stores', 'reducers'],
+  ['database'],
+  ['helpers', 'constants', 'theme'],
+  ['domain'],
+].map((layer) => layer.map((folder) => `./src/${folder}`));
+
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: layer,
+    from: LAYERS.slice(0, index + 1).flat(),
+    message: 'Imports run one way: see docs/architecture.md.',
+  })),
+  {
+    target: [...LAYERS.flat(), './App.js', './src/core.js'],
+    from: './src/services',
+    message: 'Only the entries import services. Take them from the core.',
+  },
+  {
+    target: ['./src', './App.js', './index.js'],
+    from: ['./dev', './test', './scripts'],
+    message: 'A release holds nothing from dev/, test/ or scripts/.',
+  },
+];
+
+const message = 'Hermes lacks this, so it would pass in Node and fail on a phone.';
+const ITERATOR_HELPER =
+  'CallExpression[callee.property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/]' +
+  '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+  ':not([callee.object.callee.object.name="Object"])';
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['FinalizationRegistry', 'Iterator', 'crypto', 'document', 'localStorage'].map((name) => ({
+      name,
+      message,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message },
+    { property: 'formatRange', message },
+    { object: 'Object', property: 'groupBy', message },
+    { object: 'Map', property: 'groupBy', message },
+    { object: 'Array', property: 'fromAsync', message },
+    { object: 'Intl', property: 'PluralRules', message },
+    { object: 'Intl', property: 'RelativeTimeFormat', message },
+    { object: 'Intl', property: 'Segmenter', message },
+  ],
+  'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }],
+};
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'dist', 'coverage', '**/.expo']),
+  expo,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { zones }],
+    },
+  },
+  { files: ['src/**', 'App.js', 'index.js'], rules: hermesRules },
+  {
+    files: ['scripts/**', 'test/**', '**/*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+]);
