@@ -1,0 +1,32 @@
+import { wholeSpeedOf } from './format.helper';
+
+// Speech engines read digits in the phone's own language, so the coach is given words.
+
+const UNDER_TWENTY = (
+  'zero one two three four five six seven eight nine ten ' +
+  'eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
+).split(' ');
+const TENS = 'zero ten twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
+
+const SPOKEN_UNITS = { kmh: 'kilometres an hour', mph: 'miles an hour' };
+
+/** A whole number from 0 to 999. */
+export function inWords(number) {
+  if (number < 20) return UNDER_TWENTY[number];
+  if (number < 100) {
+    const tens = TENS[Math.floor(number / 10)];
+    return number % 10 === 0 ? tens : `${tens}-${inWords(number % 10)}`;
+  }
+  const hundreds = `${inWords(Math.floor(number / 100))} hundred`;
+  return number % 100 === 0 ? hundreds : `${hundreds} and ${inWords(number % 100)}`;
+}
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+export function ballSpeedInWords({ ballSpeedMs, saturated }, units) {
+  const words = inWords(wholeSpeedOf(ballSpeedMs, saturated, units));
+  return capitalised(saturated ? `at least ${words}` : words);
+}
+
+export const recordInWords = (swing, units) =>
+  `New record! ${ballSpeedInWords(swing, units)} ${SPOKEN_UNITS[units]}.`;
