@@ -1,0 +1,61 @@
+import { createStore } from 'zustand/vanilla';
+import { FAILURES } from '../constants/failures.constants';
+import { BillingError, entitlementSchema } from '../domain/access/entitlement';
+import { orAfter } from '../helpers/async.helper';
+import { createSavedObject } from '../helpers/savedObject.helper';
+
+export const STORE_PATIENCE_MS = 10_000;
+
+export async function openEntitlementStore({ services, fail }) {
+  const { billing, clock, crashReports } = services;
+  const saved = createSavedObject(services, 'entitlement', entitlementSchema);
+  const entitlement = (await saved.load()) ?? entitlementSchema.parse({});
+
+  // Questions are numbered, so that a late answer to an old one cannot undo a newer answer.
+  let lastAsked = 0;
+  let lastAnswered = 0;
+  const nextNumber = () => (lastAsked += 1);
+
+  function outcomeOfFailure(error) {
+    if (error instanceof BillingError) return error.reason;
+    crashReports.report(error);
+    return 'unreachable';
+  }
+
+  return createStore((set, get) => {
+    function accept(answer, number) {
+      if (number > lastAnswered) {
+        lastAnswered = number;
+        set({ entitlement: { ...answer, lastCheckedAt: clock.now() } });
+        saved.save(get().entitlement).catch((error) => fail(FAILURES.entitlement, error));
+      }
+      if (answer.isPro) return 'pro';
+      return answer.isPending ? 'pending' : 'none';
+    }
+
+    // We stop waiting for a slow store, but its answer still counts when it comes.
+    function ask(question) {
+      const number = nextNumber();
+      const outcome = question().then((answer) => accept(answer, number), outcomeOfFailure);
+      return orAfter(outcome, STORE_PATIENCE_MS, 'unreachable');
+    }
+
+    return {
+      entitlement,
+      isChecking: true,
+
+      async check() {
+        set({ isChecking: true });
+        await ask(billing.getEntitlement);
+        set({ isChecking: false });
+      },
+
+      // These resolve to "pro", "pending", "none", or the reason of a BillingError.
+      restore: () => ask(billing.restore),
+      purchase: (productId) =>
+        billing
+          .purchase(productId)
+          .then((answer) => accept(answer, nextNumber()), outcomeOfFailure),
+    };
+  });
+}
