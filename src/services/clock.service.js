@@ -1,0 +1,6 @@
+export const createClock = () => ({
+  now: () => Date.now(),
+
+  /** For deadlines and durations: it never jumps when the phone's clock is set. */
+  steadyMs: () => performance.now(),
+});

@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requireOptionalNativeModule } from 'expo';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createAppState } from './appState.service';
+import { createBilling } from './billing.service';
+import { createClock } from './clock.service';
+import { createCrashReports } from './crashReports.service';
+import { createHaptics } from './haptics.service';
+import { createKeepAwake } from './keepAwake.service';
+import { createLinks } from './links.service';
+import { createRecorder } from './recorder.service';
+import { createReminders } from './reminders.service';
+import { createAccelerometer, createGyroscope } from './sensors.service';
+import { createSoundFiles } from './soundFiles.service';
+import { createSounds } from './sounds.service';
+import { createSpeech } from './speech.service';
+import { createTimePicker } from './timePicker.service';
+
+/** All that the app asks of the phone. docs/architecture.md lists what each one does. */
+export function createServices() {
+  const clock = createClock();
+  const storage = AsyncStorage;
+  const crashReports = createCrashReports({ dsn: Constants.expoConfig?.extra?.sentryDsn });
+  const { report } = crashReports;
+
+  return {
+    clock,
+    storage,
+    crashReports,
+    accelerometer: createAccelerometer(),
+    appState: createAppState(),
+    billing: createBilling(requireOptionalNativeModule('PlayBilling'), {
+      clock,
+      storage,
+      crashReports,
+    }),
+    gyroscope: createGyroscope(requireOptionalNativeModule('GyroscopeRange')),
+    haptics: createHaptics(report),
+    ids: { next: randomUUID },
+    keepAwake: createKeepAwake(report),
+    links: createLinks(),
+    recorder: createRecorder(),
+    reminders: createReminders(clock),
+    soundFiles: createSoundFiles(),
+    sounds: createSounds(report),
+    speech: createSpeech(report),
+    // Connections that share a handle close each other when one of them is collected.
+    sqlite: { open: () => openDatabaseAsync('thwock.db', { useNewConnection: true }) },
+    timePicker: createTimePicker(),
+  };
+}

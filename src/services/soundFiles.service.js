@@ -1,0 +1,24 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+const folder = () => new Directory(Paths.document, 'sounds');
+
+export const createSoundFiles = () => ({
+  /** Copies a take out of the cache, which Android may clear. Resolves to its file name. */
+  async keep(uri) {
+    const take = new File(uri);
+    folder().create({ idempotent: true });
+    await take.copy(new File(folder(), take.name), { overwrite: true });
+    return take.name;
+  },
+
+  /** Null if the file is gone. */
+  uriOf(fileName) {
+    const file = new File(folder(), fileName);
+    return file.exists ? file.uri : null;
+  },
+
+  remove(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+});
