@@ -9,5 +9,7 @@ export const FAILURES = {
   read: 'Couldn’t read your saved data.',
   reminder: 'Couldn’t set your reminder. Switch it off and on to try again.',
   sounds: 'Couldn’t load the hit sounds. Your swings still count.',
+  preview: 'Couldn’t play that sound.',
+  timePicker: 'Couldn’t open the clock. Try again.',
   link: 'Couldn’t open that page on this phone.',
 };

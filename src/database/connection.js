@@ -42,14 +42,9 @@ export async function openDatabase(sqlite, migrations = MIGRATIONS) {
     isInTransaction: () => connection.isInTransactionAsync(),
   };
 
-  try {
-    // auto_vacuum hands the space of deleted replays back to the phone.
-    await db.exec('PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
-    await migrate(db, migrations);
-  } catch (error) {
-    await connection.closeAsync();
-    throw error;
-  }
+  // auto_vacuum hands the space of deleted replays back to the phone.
+  await db.exec('PRAGMA auto_vacuum = FULL; PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await migrate(db, migrations);
 
   const inOrder = createQueue();
   const writes = createEmitter();

@@ -1,7 +1,10 @@
 import { sql } from './sql';
 
-export const selectOwnSounds = (db) =>
-  db.all(sql`SELECT id, name, fileName, onsetMs FROM sounds ORDER BY number`);
+/** A sound whose file has gone has no `uri`. */
+export async function selectOwnSounds(db, soundFiles) {
+  const rows = await db.all(sql`SELECT id, name, fileName, onsetMs FROM sounds ORDER BY number`);
+  return rows.map((row) => ({ ...row, uri: soundFiles.uriOf(row.fileName) }));
+}
 
 export const insertSound = (db, { id, name, fileName, onsetMs }) =>
   db.run(sql`

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { requireOptionalNativeModule } from 'expo';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { createAppState } from './appState.service';
 import { createBilling } from './billing.service';
 import { createClock } from './clock.service';
@@ -16,6 +15,7 @@ import { createAccelerometer, createGyroscope } from './sensors.service';
 import { createSoundFiles } from './soundFiles.service';
 import { createSounds } from './sounds.service';
 import { createSpeech } from './speech.service';
+import { createSqlite } from './sqlite.service';
 import { createTimePicker } from './timePicker.service';
 
 /** All that the app asks of the phone. docs/architecture.md lists what each one does. */
@@ -46,8 +46,7 @@ export function createServices() {
     soundFiles: createSoundFiles(),
     sounds: createSounds(report),
     speech: createSpeech(report),
-    // Connections that share a handle close each other when one of them is collected.
-    sqlite: { open: () => openDatabaseAsync('thwock.db', { useNewConnection: true }) },
+    sqlite: createSqlite(),
     timePicker: createTimePicker(),
   };
 }

@@ -10,7 +10,7 @@ const SENSOR_GAP_MS = 500;
  * `onHit` comes while the racket is still speeding up, and `onSwing` once the stroke is certain.
  * All times are on the samples' clock. docs/swing-detection.md explains the rules.
  */
-export function createSwingDetector({ settings, rangeRadS, onHit, onSwing }) {
+export function createSwingDetector({ settings, rangeRadS, hasHits = true, onHit, onSwing }) {
   const { sport, dynamicHit } = settings;
   const hitAngVel = hitAngVelOf(settings);
   const strokes = createStrokeJudge(report);
@@ -19,6 +19,7 @@ export function createSwingDetector({ settings, rangeRadS, onHit, onSwing }) {
   let nowMs = 0;
 
   const isDueToSound = (burst) =>
+    hasHits &&
     burst.soundMs === null &&
     (burst.peakAngVel >= hitAngVel || burst.saturated) &&
     !strokes.isAlreadyCounted(burst);

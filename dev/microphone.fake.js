@@ -1,0 +1,45 @@
+const METER_INTERVAL_MS = 25;
+const ROOM_DB = -52;
+const CLAP_DB = -6;
+const CLAP_MS = 150;
+
+/** A recorder that hears one clap, with the files that it writes. `uriOf` names each file. */
+export function createFakeMicrophone(uriOf = (name) => `file:///${name}`) {
+  const room = { isPermitted: true, isBroken: false, clapAtMs: 600 };
+  const files = new Set();
+  let takes = 0;
+
+  function write(name) {
+    files.add(uriOf(name));
+    return uriOf(name);
+  }
+
+  async function record({ maxMs, signal, onLevel }) {
+    if (!room.isPermitted) throw new Error('RECORD_AUDIO permission has not been granted');
+    for (let tMs = METER_INTERVAL_MS; tMs <= maxMs && !signal.aborted; tMs += METER_INTERVAL_MS) {
+      await new Promise((resolve) => setTimeout(resolve, METER_INTERVAL_MS));
+      const hearsClap =
+        room.clapAtMs !== null && tMs > room.clapAtMs && tMs <= room.clapAtMs + CLAP_MS;
+      onLevel({ tMs, db: hearsClap ? CLAP_DB : ROOM_DB });
+    }
+    if (room.isBroken) throw new Error('stop failed.');
+    takes += 1;
+    return write(`cache/take-${takes}.m4a`);
+  }
+
+  return {
+    room,
+    files,
+    recorder: { requestPermission: async () => room.isPermitted, record },
+    soundFiles: {
+      async keep(uri) {
+        if (!files.has(uri)) throw new Error('The source file does not exist');
+        const fileName = uri.split('/').at(-1);
+        write(`documents/${fileName}`);
+        return fileName;
+      },
+      uriOf: (fileName) => [...files].find((uri) => uri === uriOf(`documents/${fileName}`)) ?? null,
+      remove: (uri) => files.delete(uri),
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { readFileSync, statSync } from 'node:fs';
+import { parseRecording, RecordingError } from '../../dev/motion/recording';
+
+const MAX_FILE_MB = 100;
+
+/** A mistake by whoever typed the command. It gets a message and no stack trace. */
+export class UsageError extends Error {}
+
+export function readText(file) {
+  const stats = statSync(file, { throwIfNoEntry: false });
+  if (!stats?.isFile()) throw new UsageError(`${file}: there is no such file`);
+  if (stats.size > MAX_FILE_MB * 1e6)
+    throw new UsageError(`${file}: it is over the limit of ${MAX_FILE_MB} MB`);
+  return new TextDecoder().decode(readFileSync(file));
+}
+
+export function readRecording(file) {
+  try {
+    return parseRecording(readText(file));
+  } catch (error) {
+    throw error instanceof RecordingError ? new UsageError(`${file}: ${error.message}`) : error;
+  }
+}
+
+/** Runs `task`, and turns a mistake in its input into a message and a failing exit code. */
+export async function reportingMistakes(task) {
+  try {
+    await task();
+  } catch (error) {
+    if (!(error instanceof UsageError || error.code?.startsWith('ERR_PARSE_ARGS'))) throw error;
+    console.error(error.message);
+    process.exitCode = 1;
+  }
+}

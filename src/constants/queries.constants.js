@@ -1,0 +1,18 @@
+export const KEYS = {
+  gyroscope: ['gyroscope'],
+  daySwings: (date) => ['daySwings', date],
+  totals: (today) => ['totals', today],
+  records: ['records'],
+  days: ({ from, to }) => ['days', from, to],
+  volume: ({ unit, from }) => ['volume', unit, from],
+  speedTrend: ({ unit, from }, sport) => ['speedTrend', unit, from, sport],
+  strokeMix: ({ unit, from }) => ['strokeMix', unit, from],
+  sessions: ['sessions'],
+  sessionSwings: (number) => ['sessionSwings', number],
+  replays: (filter) => ['replays', filter],
+  replay: (id) => ['replay', id],
+  replayModel: (id) => ['replayModel', id],
+  workouts: (sport) => ['workouts', sport],
+  ownSounds: ['ownSounds'],
+  plans: ['plans'],
+};

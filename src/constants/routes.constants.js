@@ -1,0 +1,16 @@
+export const ROUTES = {
+  tabs: 'Tabs',
+  home: 'Home',
+  workouts: 'Workouts',
+  replays: 'Replays',
+  stats: 'Stats',
+  settings: 'Settings',
+  hitting: 'Hitting',
+  capture: 'Capture',
+  viewer: 'ReplayViewer',
+  player: 'WorkoutPlayer',
+  builder: 'WorkoutBuilder',
+  history: 'History',
+  sounds: 'Sounds',
+  paywall: 'Paywall',
+};
