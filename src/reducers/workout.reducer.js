@@ -61,7 +61,7 @@ const catchUp = (state, nowMs) =>
   state.deadlineMs <= nowMs ? catchUp(endPhase(state, state.deadlineMs), nowMs) : state;
 
 function halt(state, phase, nowMs) {
-  if (state.phase === 'paused') return { ...state, phase };
+  if (state.phase === 'ready' || state.phase === 'paused') return { ...state, phase };
   if (!isRunning(state)) return state;
 
   const upNext =

@@ -1,3 +1,4 @@
+import { COUNTDOWN_SEC } from '../constants/session.constants';
 import { ballSpeedInWords, recordInWords } from '../helpers/words.helper';
 import { newRecordOf } from '../stores/live.store';
 import { startCountdown } from './countdown';
@@ -12,7 +13,7 @@ const DEMO_OVER = { text: 'That was your last demo swing.', kind: 'call', tone: 
 export function createHittingSession(core, kind) {
   const session = createSwingSession(core, {
     kind,
-    state: { phase: 'loading', stroke: 'forehand', secondsLeft: 0 },
+    state: { phase: 'loading', stroke: 'forehand', secondsLeft: COUNTDOWN_SEC },
     strokeAt: (ms) => picks.findLast((pick) => pick.fromMs <= ms)?.stroke ?? null,
     onSwing,
     onBackground: pause,

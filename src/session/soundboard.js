@@ -17,7 +17,7 @@ export function createSoundboard({ services, database, fail }, settings) {
       await players.load([...Object.values(TONES), ...playingClips, ...clipsOf(sound)]);
     } catch (error) {
       if (sound.builtIn) return fail(FAILURES.sounds, error);
-      // The player's own file is missing or damaged, so the sport's sound takes its place.
+      // The player's own file is damaged, so the sport's sound takes its place.
       choices = choices.filter((choice) => choice !== sound);
       next = soundOfSport(settings.sport);
       await loadNext(playingClips);
@@ -26,8 +26,8 @@ export function createSoundboard({ services, database, fail }, settings) {
 
   async function readOwnSounds() {
     try {
-      const rows = await database.read(selectOwnSounds);
-      return rows.map((row) => ({ ...row, uri: services.soundFiles.uriOf(row.fileName) }));
+      const sounds = await database.read((db) => selectOwnSounds(db, services.soundFiles));
+      return sounds.filter((sound) => sound.uri);
     } catch (error) {
       fail(FAILURES.read, error);
       return [];

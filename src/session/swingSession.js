@@ -38,6 +38,7 @@ export function createSwingSession(core, mode) {
   const detector = createSwingDetector({
     settings,
     rangeRadS: gyroscope.rangeRadS(),
+    hasHits: mode.kind !== 'rally',
     onHit,
     onSwing,
   });
@@ -51,7 +52,7 @@ export function createSwingSession(core, mode) {
   }
 
   function onHit({ tMs, strength }) {
-    if (mode.kind === 'rally' || !mode.strokeAt(sensor.steadyMsOf(tMs))) return;
+    if (!mode.strokeAt(sensor.steadyMsOf(tMs))) return;
     soundboard.playHit(strength);
     haptics.hit();
   }

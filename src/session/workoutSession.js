@@ -10,7 +10,7 @@ export function createWorkoutSession(core, workout) {
   const session = createSwingSession(core, {
     kind: 'workout',
     workout,
-    state: { player: initialWorkoutState(workout.blocks), isLoaded: false },
+    state: { player: initialWorkoutState(workout.blocks) },
     strokeAt,
     onSwing,
     onBackground: () => halt('pause'),
@@ -76,8 +76,9 @@ export function createWorkoutSession(core, workout) {
     end: () => halt('end'),
 
     async open() {
-      await session.open();
-      live.setState({ isLoaded: true });
+      const canStart = await session.open();
+      if (live.getState().player.phase === 'ready')
+        dispatch({ type: canStart ? 'start' : 'pause' });
     },
 
     close() {

@@ -1,0 +1,98 @@
+import { Box3, MathUtils, Vector3 } from 'three';
+import { clamp, lerp } from '../math';
+import { SWEET_SPOT_M } from './courts';
+import { UP } from './orientation';
+import { pointOnRacket } from './replayModel';
+
+export const FIELD_OF_VIEW_DEG = 42;
+
+// A camera is `{ azimuth, elevation, distance }`. At azimuth 0 it is behind the player.
+const VIEWS = {
+  opening: { azimuth: 0.55, elevation: 0.4 },
+  side: { azimuth: Math.PI / 2, elevation: 0.12 },
+  behind: { azimuth: 0, elevation: 0.25 },
+  above: { azimuth: 0, elevation: 1.5 },
+  wide: { azimuth: 0.35, elevation: 0.55 },
+};
+
+const ELEVATION_LIMITS = [0.03, 1.5];
+const DISTANCE_LIMITS_M = [1.8, 45];
+const MARGIN = 1.12;
+const WIDEN_FROM_MS = 150;
+const WIDEN_TO_MS = 1100;
+
+const directionOf = ({ azimuth, elevation }) =>
+  new Vector3().setFromSphericalCoords(1, Math.PI / 2 - elevation, azimuth);
+
+const centreOf = (points) => new Box3().setFromPoints(points).getCenter(new Vector3());
+
+/** The camera at `angles` that is just far enough away to show all the points. */
+function framing(points, centre, angles, aspect) {
+  const back = directionOf(angles);
+  const right = UP.clone().cross(back).normalize();
+  const up = back.clone().cross(right);
+  const slope = Math.tan(MathUtils.degToRad(FIELD_OF_VIEW_DEG / 2)) / MARGIN;
+
+  const distances = points.map((point) => {
+    const offset = point.clone().sub(centre);
+    return (
+      offset.dot(back) +
+      Math.max(Math.abs(offset.dot(right)) / aspect, Math.abs(offset.dot(up))) / slope
+    );
+  });
+  return { ...angles, distance: Math.max(...distances) };
+}
+
+export const orbited = (camera, { azimuth, elevation }) => ({
+  ...camera,
+  azimuth: camera.azimuth + azimuth,
+  elevation: clamp(camera.elevation + elevation, ...ELEVATION_LIMITS),
+});
+
+export const zoomed = (camera, factor) => ({
+  ...camera,
+  distance: clamp(camera.distance / factor, ...DISTANCE_LIMITS_M),
+});
+
+/** The cameras for one replay, in a view `aspect` times as wide as it is high. */
+export function createCameraRig(model, aspect) {
+  const { stance, contact } = model;
+  const stroke = [
+    ...model.swingPoses.map((pose) => pointOnRacket(pose, SWEET_SPOT_M[model.sport] + 0.25)),
+    stance.clone().setY(0.15),
+    stance.clone().setY(contact.shoulder.y + 0.4),
+  ];
+  const shot = [...stroke, ...model.flight.steps.map(({ x, y, z }) => new Vector3(x, y, z))];
+  const anglesOf = (name) => ({ ...VIEWS[name], azimuth: VIEWS[name].azimuth * model.side });
+
+  const closeTarget = centreOf(stroke);
+  // The near end of the court looms larger, so the middle of the picture lies toward it.
+  const wideTarget = centreOf(shot).lerp(closeTarget, 0.35);
+
+  const view = (name) => framing(stroke, closeTarget, anglesOf(name), aspect);
+  const close = view('opening');
+  const wide = framing(shot, wideTarget, anglesOf('wide'), aspect);
+
+  return {
+    view,
+
+    /** Close on the stroke, then widening to follow the ball. */
+    following(tMs) {
+      const share = MathUtils.smoothstep(tMs - contact.tMs, WIDEN_FROM_MS, WIDEN_TO_MS);
+      const between = (part) => lerp(close[part], wide[part], share);
+      return {
+        azimuth: between('azimuth'),
+        elevation: between('elevation'),
+        distance: between('distance'),
+      };
+    },
+
+    // The target slides with the distance, so that zooming in always comes back to the stroke.
+    placementOf(camera) {
+      const nearM = Math.min(1.3 * close.distance, wide.distance - 1);
+      const share = clamp(MathUtils.inverseLerp(nearM, wide.distance, camera.distance), 0, 1);
+      const target = closeTarget.clone().lerp(wideTarget, share);
+      return { target, position: directionOf(camera).multiplyScalar(camera.distance).add(target) };
+    },
+  };
+}
