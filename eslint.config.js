@@ -65,6 +65,13 @@ module.exports = defineConfig([
   globalIgnores(['android', 'dist', 'coverage', '**/.expo']),
   expo,
   {
+    // Its AudioModule is a native object, which the import plugin would take for a namespace.
+    settings: {
+      'import/ignore': [
+        'node_modules/expo-audio/',
+        ...expo.flatMap(({ settings }) => settings?.['import/ignore'] ?? []),
+      ],
+    },
     rules: {
       eqeqeq: 'error',
       'no-empty': 'error',

@@ -1,0 +1,33 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider, Portal } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { NoticeBar } from './src/components/NoticeBar';
+import { RootStack } from './src/navigation/RootStack';
+import { CoreProvider } from './src/providers/CoreProvider';
+import { QueryProvider } from './src/providers/QueryProvider';
+import { Upkeep } from './src/providers/Upkeep';
+import { CrashScreen } from './src/screens/Failure/CrashScreen';
+import { lightTheme } from './src/theme';
+
+export default function App({ services }) {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaperProvider theme={lightTheme}>
+          <CrashBoundary onError={services.crashReports.report} Fallback={CrashScreen}>
+            <CoreProvider services={services}>
+              <QueryProvider>
+                <Portal.Host>
+                  <RootStack />
+                </Portal.Host>
+                <NoticeBar />
+                <Upkeep />
+              </QueryProvider>
+            </CoreProvider>
+          </CrashBoundary>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

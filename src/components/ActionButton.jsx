@@ -1,0 +1,21 @@
+import { Button, IconButton, useTheme } from 'react-native-paper';
+import { styles } from '../styles/actionButton.styles';
+
+/** Paper's button at a thumb's size. */
+export const ActionButton = ({ style, ...props }) => (
+  <Button
+    mode="contained"
+    style={[styles.button, style]}
+    contentStyle={styles.content}
+    {...props}
+  />
+);
+
+export const IconAction = ({ label, ...props }) => (
+  <IconButton
+    accessibilityLabel={label}
+    iconColor={useTheme().colors.onSurface}
+    style={styles.icon}
+    {...props}
+  />
+);

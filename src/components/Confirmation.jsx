@@ -1,0 +1,33 @@
+import { Dialog, Portal, useTheme } from 'react-native-paper';
+import { ActionButton } from './ActionButton';
+import { Note } from './Note';
+
+export function Confirmation({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+}) {
+  const theme = useTheme();
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel}>
+        <Dialog.Title>{title}</Dialog.Title>
+        <Dialog.Content>
+          <Note>{message}</Note>
+        </Dialog.Content>
+        <Dialog.Actions>
+          <ActionButton mode="text" onPress={onCancel}>
+            {cancelLabel}
+          </ActionButton>
+          <ActionButton mode="text" textColor={theme.colors.error} onPress={onConfirm}>
+            {confirmLabel}
+          </ActionButton>
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}

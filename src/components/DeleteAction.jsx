@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { IconAction } from './ActionButton';
+import { Confirmation } from './Confirmation';
+
+/** A bin that asks before it deletes. */
+export function DeleteAction({ name, message, onDelete }) {
+  const [isAsking, setIsAsking] = useState(false);
+
+  function confirm() {
+    setIsAsking(false);
+    onDelete();
+  }
+
+  return (
+    <>
+      <IconAction
+        icon="trash-can-outline"
+        label={`Delete ${name}`}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <Confirmation
+          title={`Delete “${name}”?`}
+          message={message}
+          confirmLabel="Delete"
+          onConfirm={confirm}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

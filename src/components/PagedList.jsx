@@ -1,0 +1,18 @@
+import { FlatList } from 'react-native';
+import { styles } from '../styles/pagedList.styles';
+import { Panel } from './Panel';
+import { QueryResult } from './QueryResult';
+
+/** A paged query as a virtualised list of cards. */
+export function PagedList({ query, header, empty, renderRow }) {
+  return (
+    <FlatList
+      data={query.isError ? [] : query.data}
+      renderItem={({ item }) => <Panel flush>{renderRow(item)}</Panel>}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryResult query={query}>{() => empty}</QueryResult>}
+      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      contentContainerStyle={styles.list}
+    />
+  );
+}

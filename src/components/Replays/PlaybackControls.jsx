@@ -1,0 +1,42 @@
+import { Text } from 'react-native-paper';
+import { useStore } from 'zustand';
+import { styles } from '../../styles/Replays/playbackControls.styles';
+import { colors } from '../../theme';
+import { IconAction } from '../ActionButton';
+import { Choices } from '../Choices';
+import { Row } from '../Row';
+import { Tappable } from '../Tappable';
+import { Scrubber } from './Scrubber';
+
+const RATES = [1, 0.5, 0.25];
+
+const VIEW_LABELS = { follow: 'Follow', side: 'Side', behind: 'Behind', above: 'Above' };
+
+export function PlaybackControls({ model, playback }) {
+  const { isPlaying, rate, view, togglePlaying, setRate, setView } = useStore(playback);
+  const nextRate = RATES[(RATES.indexOf(rate) + 1) % RATES.length];
+
+  return (
+    <>
+      <Row>
+        <IconAction
+          icon={isPlaying ? 'pause' : 'play'}
+          label={isPlaying ? 'Pause' : 'Play'}
+          iconColor={colors.charcoal}
+          containerColor={colors.ball}
+          onPress={togglePlaying}
+        />
+        <Scrubber model={model} playback={playback} />
+        <Tappable
+          aria-label={`Speed ${rate}×`}
+          accessibilityHint={`Changes to ${nextRate}×`}
+          style={styles.rate}
+          onPress={() => setRate(nextRate)}
+        >
+          <Text variant="labelLarge">{rate}×</Text>
+        </Tappable>
+      </Row>
+      <Choices label="View" labels={VIEW_LABELS} value={view} onChange={setView} />
+    </>
+  );
+}

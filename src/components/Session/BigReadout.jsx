@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { styles } from '../../styles/Session/bigReadout.styles';
+import { Note } from '../Note';
+
+/** A number that reads from two metres, with a heading above it and a caption below. */
+export function BigReadout({ heading, value, caption, isLit = false }) {
+  return (
+    <View
+      accessible
+      aria-label={[heading, `${value}`, caption].filter(Boolean).join(' ')}
+      style={styles.readout}
+    >
+      {heading && <Text variant="headlineLarge">{heading}</Text>}
+      <Text
+        variant="displayLarge"
+        maxFontSizeMultiplier={1}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isLit && styles.lit}
+      >
+        {value}
+      </Text>
+      {caption && (
+        <Note variant="headlineSmall" centered>
+          {caption}
+        </Note>
+      )}
+    </View>
+  );
+}
+
+export const Countdown = ({ secondsLeft }) => (
+  <BigReadout heading="Take your grip" value={secondsLeft} isLit />
+);

@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { styles } from '../../styles/Session/sessionControls.styles';
+import { colors } from '../../theme';
+import { Note } from '../Note';
+import { Tappable } from '../Tappable';
+
+/** The buttons of a running session. Each control is `{ icon, label, action, isMain }`. */
+export function SessionControls({ guard, controls }) {
+  return (
+    <>
+      <View style={styles.controls}>
+        {controls.map(({ icon, label, action, isMain }) => {
+          const color = isMain ? colors.charcoal : colors.white;
+          return (
+            <Tappable
+              key={label}
+              aria-label={label}
+              style={[styles.control, isMain && styles.main]}
+              {...guard(action)}
+            >
+              <Icon source={icon} size={22} color={color} />
+              <Text variant="labelLarge" style={{ color }}>
+                {label}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </View>
+      <Note variant="bodySmall" centered>
+        Hold the phone still to use the buttons.
+      </Note>
+    </>
+  );
+}

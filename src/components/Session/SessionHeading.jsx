@@ -1,0 +1,6 @@
+import { ListRow } from '../ListRow';
+import { SportIcon } from '../RacketGlyph';
+
+export function SessionHeading({ sport, title, detail }) {
+  return <ListRow left={<SportIcon sport={sport} />} title={title} detail={detail} />;
+}

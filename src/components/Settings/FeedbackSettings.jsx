@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { UNIT_LABELS } from '../../constants/labels.constants';
+import { ROUTES } from '../../constants/routes.constants';
+import { useAccess } from '../../hooks/useAccess';
+import { useGate } from '../../hooks/useGate';
+import { useSettings } from '../../hooks/useSettings';
+import { ChoiceField } from '../Choices';
+import { RowGroup } from '../Panel';
+import { ProRow, SwitchRow, WideRow } from './SettingRows';
+
+export function FeedbackSettings() {
+  const { settings, change } = useSettings();
+  const navigation = useNavigation();
+  const { speeds } = useAccess();
+  const gate = useGate();
+
+  return (
+    <RowGroup title="Sound and speed">
+      <ProRow
+        feature="sounds"
+        title="Hit sounds"
+        detail="Choose, shuffle or record your own"
+        onOpen={() => navigation.navigate(ROUTES.sounds)}
+      />
+      <SwitchRow
+        title="Speak each speed"
+        detail="In Free Hitting"
+        isOn={settings.speakSpeed}
+        isLocked={!speeds}
+        onChange={(speakSpeed) => gate('speeds', () => change({ speakSpeed }))}
+      />
+      <WideRow>
+        <ChoiceField
+          label="Units"
+          labels={UNIT_LABELS}
+          value={settings.units}
+          onChange={(units) => change({ units })}
+        />
+      </WideRow>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+import { spanCountOf, spanOf } from '../../domain/progress/periods';
+import { useToday } from '../../hooks/useToday';
+import { Legend } from '../Legend';
+import { Panel } from '../Panel';
+import { CalendarMonth, DAY_COLORS } from './CalendarMonth';
+import { Pager } from './Pager';
+import { bucketTextOf } from './periodText';
+
+export function CalendarPanel({ firstDate }) {
+  const today = useToday();
+  const [page, setPage] = useState(0);
+  const monthAt = (index) => spanOf('month', index, today);
+
+  return (
+    <Panel title="Practice calendar">
+      <Pager
+        page={page}
+        pageCount={spanCountOf('month', firstDate, today)}
+        title={bucketTextOf('month', monthAt(page))}
+        onPage={setPage}
+      >
+        {(index) => <CalendarMonth month={monthAt(index)} />}
+      </Pager>
+      <Legend entries={DAY_COLORS} />
+    </Panel>
+  );
+}

@@ -1,0 +1,36 @@
+import { Text } from 'react-native-paper';
+import { useLeave } from '../hooks/useLeave';
+import { styles } from '../styles/topBar.styles';
+import { IconAction } from './ActionButton';
+import { Row } from './Row';
+
+/** The title of a tab. Its children stand on the right. */
+export function TabTitle({ title, titleStyle, children }) {
+  return (
+    <Row style={styles.tabTitle}>
+      <Text variant="headlineMedium" role="heading" style={[styles.title, titleStyle]}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** The bar of a screen that lies over the tabs. */
+export function TopBar({ title, closes = false, children }) {
+  const leave = useLeave();
+
+  return (
+    <Row style={styles.bar}>
+      <IconAction
+        icon={closes ? 'close' : 'arrow-left'}
+        label={closes ? 'Close' : 'Back'}
+        onPress={leave}
+      />
+      <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}

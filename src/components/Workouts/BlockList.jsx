@@ -1,0 +1,19 @@
+import { STROKE_LABELS } from '../../constants/labels.constants';
+import { ListRow } from '../ListRow';
+import { Note } from '../Note';
+import { RowGroup } from '../Panel';
+
+/** A workout's blocks in order. `textOf(block, index)` gives the text on the right of each. */
+export function BlockList({ blocks, textOf }) {
+  return (
+    <RowGroup>
+      {blocks.map((block, index) => (
+        <ListRow
+          key={index}
+          title={`${index + 1}. ${STROKE_LABELS[block.stroke]}`}
+          right={<Note>{textOf(block, index)}</Note>}
+        />
+      ))}
+    </RowGroup>
+  );
+}

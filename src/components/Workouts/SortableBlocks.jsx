@@ -1,0 +1,87 @@
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { Icon, Text } from 'react-native-paper';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { STROKE_LABELS } from '../../constants/labels.constants';
+import { clamp } from '../../domain/math';
+import { moveBlock } from '../../domain/workout/workout';
+import { useDragToReorder } from '../../hooks/useDragToReorder';
+import { styles } from '../../styles/Workouts/sortableBlocks.styles';
+import { colors, space } from '../../theme';
+import { IconAction } from '../ActionButton';
+import { Note } from '../Note';
+import { Tappable } from '../Tappable';
+import { blockTextOf } from './workoutText';
+
+const ROW_DP = 76;
+const MOVES = [
+  { name: 'moveUp', label: 'Move up' },
+  { name: 'moveDown', label: 'Move down' },
+];
+
+function BlockRow({ block, index, rowHeight, reorder, onEdit, onRemove, onStep }) {
+  const { order, drag, gestureFor } = reorder;
+  const { id } = block;
+  const title = `${index + 1}. ${STROKE_LABELS[block.stroke]}`;
+
+  const position = useAnimatedStyle(() => {
+    const isHeld = drag.get()?.id === id;
+    const slot = order.get().includes(id) ? order.get().indexOf(id) : index;
+    return {
+      zIndex: isHeld ? 1 : 0,
+      backgroundColor: isHeld ? colors.ballPale : colors.white,
+      transform: [
+        { translateY: isHeld ? drag.get().top : withTiming(slot * rowHeight, { duration: 150 }) },
+        { scale: isHeld ? 1.03 : 1 },
+      ],
+    };
+  });
+
+  return (
+    <Animated.View style={[styles.row, { height: rowHeight - space.sm }, position]}>
+      <GestureDetector gesture={gestureFor(id)}>
+        <View testID={`handle-${index + 1}`} aria-hidden collapsable={false} style={styles.handle}>
+          <Icon source="drag" size={26} color={colors.grey} />
+        </View>
+      </GestureDetector>
+      <Tappable
+        aria-label={`${title}, ${blockTextOf(block)}`}
+        accessibilityActions={MOVES}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
+        }
+        style={styles.text}
+        onPress={onEdit}
+      >
+        <Text variant="titleMedium">{title}</Text>
+        <Note numberOfLines={1}>{blockTextOf(block)}</Note>
+      </Tappable>
+      <IconAction icon="close" label={`Remove block ${index + 1}`} onPress={onRemove} />
+    </Animated.View>
+  );
+}
+
+export function SortableBlocks({ blocks, scrollRef, onChange, onEdit }) {
+  const rowHeight = ROW_DP * Math.max(1, useWindowDimensions().fontScale);
+  const ids = useMemo(() => blocks.map((block) => block.id), [blocks]);
+  const move = (from, to) => onChange(moveBlock(blocks, from, clamp(to, 0, blocks.length - 1)));
+  const reorder = useDragToReorder({ ids, rowHeight, scrollRef, onMove: move });
+
+  return (
+    <View style={{ height: blocks.length * rowHeight }}>
+      {blocks.map((block, index) => (
+        <BlockRow
+          key={block.id}
+          block={block}
+          index={index}
+          rowHeight={rowHeight}
+          reorder={reorder}
+          onEdit={() => onEdit(block)}
+          onRemove={() => onChange(blocks.toSpliced(index, 1))}
+          onStep={(step) => move(index, index + step)}
+        />
+      ))}
+    </View>
+  );
+}

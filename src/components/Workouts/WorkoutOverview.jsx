@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import { Text } from 'react-native-paper';
+import { ROUTES } from '../../constants/routes.constants';
+import { deleteWorkout } from '../../database/workouts.sql';
+import { nameOfCopy } from '../../domain/workout/workout';
+import { useHasGyroscope } from '../../hooks/queries/useHasGyroscope';
+import { useAccess } from '../../hooks/useAccess';
+import { useFirstGuide } from '../../hooks/useFirstGuide';
+import { useGate } from '../../hooks/useGate';
+import { useLeave } from '../../hooks/useLeave';
+import { useWrite } from '../../hooks/useWrite';
+import { ActionButton, IconAction } from '../ActionButton';
+import { DeleteAction } from '../DeleteAction';
+import { GuideSheet } from '../Guide/GuideSheet';
+import { IconLine } from '../IconLine';
+import { NoGyroscope } from '../NoGyroscope';
+import { Note } from '../Note';
+import { SportIcon } from '../RacketGlyph';
+import { Fill, Row } from '../Row';
+import { Screen, ScreenBody, ScreenFooter } from '../Screen';
+import { TopBar } from '../TopBar';
+import { BlockList } from './BlockList';
+import { blockTextOf, lengthTextOf } from './workoutText';
+
+export function WorkoutOverview({ workout, onStart }) {
+  const navigation = useNavigation();
+  const access = useAccess();
+  const lacksGyroscope = useHasGyroscope() === false;
+  const gate = useGate();
+  const write = useWrite();
+  const leave = useLeave();
+  const { afterGuide, guideProps } = useFirstGuide();
+
+  const { id, name, sport, blocks } = workout;
+  const openBuilder = (draft) =>
+    gate('builder', () => navigation.navigate(ROUTES.builder, { draft }));
+
+  return (
+    <Screen>
+      <TopBar title="Workout">
+        <IconAction
+          icon="content-copy"
+          label="Copy"
+          onPress={() => openBuilder({ name: nameOfCopy(name), sport, blocks })}
+        />
+        {!workout.builtIn && (
+          <>
+            <IconAction
+              icon="pencil-outline"
+              label="Edit"
+              onPress={() => openBuilder({ id, name, sport, blocks })}
+            />
+            <DeleteAction
+              name={name}
+              message="Your past sessions and totals stay as they are."
+              onDelete={() => write((db) => deleteWorkout(db, id), leave)}
+            />
+          </>
+        )}
+      </TopBar>
+      <ScreenBody>
+        <Row>
+          <SportIcon sport={sport} />
+          <Fill>
+            <Text variant="headlineSmall">{name}</Text>
+            <Note>{lengthTextOf(blocks)}</Note>
+          </Fill>
+        </Row>
+        {lacksGyroscope && <NoGyroscope />}
+        {workout.tip && <IconLine icon="whistle">{workout.tip}</IconLine>}
+        <BlockList blocks={blocks} textOf={blockTextOf} />
+      </ScreenBody>
+      <ScreenFooter>
+        {!access.isPro && (
+          <Note centered>
+            {access.workouts
+              ? 'Starting uses your one demo workout.'
+              : 'You’ve used your demo workout.'}
+          </Note>
+        )}
+        <ActionButton
+          disabled={lacksGyroscope}
+          onPress={() => gate('workouts', () => afterGuide(onStart))}
+        >
+          Start
+        </ActionButton>
+      </ScreenFooter>
+      {guideProps && <GuideSheet {...guideProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { KEYS } from '../../constants/queries.constants';
+import { BillingError, PRODUCT_IDS } from '../../domain/access/entitlement';
+import { orAfter } from '../../helpers/async.helper';
+import { STORE_PATIENCE_MS } from '../../stores/entitlement.store';
+import { useCore } from '../useCore';
+
+/** The plans at the store's prices, yearly first. They are asked for anew with each paywall. */
+export function usePlansQuery() {
+  const { billing } = useCore().services;
+
+  async function getPlans() {
+    const products = await orAfter(billing.getProducts(), STORE_PATIENCE_MS, []);
+    if (products.length === 0) throw new BillingError('unreachable');
+    return Object.values(PRODUCT_IDS).flatMap((id) =>
+      products.filter(({ productId }) => productId === id),
+    );
+  }
+
+  return useQuery({ queryKey: KEYS.plans, queryFn: getPlans, staleTime: 'static', gcTime: 0 });
+}

@@ -1,0 +1,6 @@
+import { KEYS } from '../../constants/queries.constants';
+import { selectReplayPage } from '../../database/replays.sql';
+import { usePagedQuery } from './useDatabaseQuery';
+
+export const useReplaysQuery = (filter) =>
+  usePagedQuery(KEYS.replays(filter), (db, cursor) => selectReplayPage(db, cursor, filter));

@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+
+export const CoreContext = createContext(null);
+
+/** `{ services, database, stores, fail }`, from src/core.js. */
+export const useCore = () => useContext(CoreContext);

@@ -1,0 +1,57 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { loudnessOf, MAX_TAKE_MS, onsetMsOf } from '../domain/sound/onset';
+import { useCore } from './useCore';
+import { useOneAtATime } from './useOneAtATime';
+
+/** One take at a time from the microphone. `problem` is "denied", "silent", "failed" or null. */
+export function useRecorder() {
+  const { appState, crashReports, ids, recorder, soundFiles } = useCore().services;
+  const { run, isBusy } = useOneAtATime();
+  const [{ take, problem }, setResult] = useState({});
+  const loudness = useSharedValue(0);
+  const stopper = useRef(null);
+
+  async function recordTake(signal) {
+    if (!(await recorder.requestPermission())) return { problem: 'denied' };
+    if (signal.aborted || !appState.isActive()) return {};
+
+    const levels = [];
+    function onLevel(level) {
+      levels.push(level);
+      loudness.set(loudnessOf(level.db));
+    }
+    const uri = await recorder.record({ maxMs: MAX_TAKE_MS, signal, onLevel });
+
+    const onsetMs = onsetMsOf(levels);
+    if (onsetMs !== null) return { take: { id: ids.next(), uri, onsetMs } };
+    soundFiles.remove(uri);
+    return { problem: 'silent' };
+  }
+
+  const record = () =>
+    run(async () => {
+      stopper.current = new AbortController();
+      setResult({});
+      try {
+        setResult(await recordTake(stopper.current.signal));
+      } catch (error) {
+        crashReports.report(error);
+        setResult({ problem: 'failed' });
+      }
+      loudness.set(0);
+    });
+
+  const stop = useCallback(() => stopper.current?.abort(), []);
+  useEffect(() => stop, [stop]);
+
+  // A take is a temporary file. Keeping it makes a copy.
+  useEffect(
+    () => () => {
+      if (take) soundFiles.remove(take.uri);
+    },
+    [take, soundFiles],
+  );
+
+  return { isRecording: isBusy, take, problem, loudness, record, stop };
+}

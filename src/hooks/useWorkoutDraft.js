@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { saveWorkout } from '../database/workouts.sql';
+import { fieldErrorsOf } from '../domain/typedInput';
+import { workoutSchema } from '../domain/workout/workout';
+import { useCore } from './useCore';
+import { useWrite } from './useWrite';
+
+const FIRST_BLOCK = { stroke: 'forehand', type: 'reps', target: 10, restSec: 15 };
+
+/** A workout being built from `start`, which has an id only if it is saved already. */
+export function useWorkoutDraft(start) {
+  const { ids } = useCore().services;
+  const write = useWrite();
+  const [original] = useState(() => ({
+    ...start,
+    id: start.id ?? ids.next(),
+    blocks: start.blocks.map((block) => ({ ...block, id: ids.next() })),
+  }));
+  const [draft, setDraft] = useState(original);
+  const [status, setStatus] = useState('editing');
+
+  const result = workoutSchema.safeParse(draft);
+  const change = (changes) => setDraft((current) => ({ ...current, ...changes }));
+
+  return {
+    draft,
+    change,
+    errors: status === 'refused' ? fieldErrorsOf(result) : {},
+    isSaved: status === 'saved',
+    hasUnsavedChanges: status !== 'saved' && draft !== original,
+
+    /** A new block starts as a copy of the last one. */
+    newBlock: () => ({ ...(draft.blocks.at(-1) ?? FIRST_BLOCK), id: ids.next() }),
+
+    putBlock(block) {
+      const index = draft.blocks.findIndex(({ id }) => id === block.id);
+      change({ blocks: index < 0 ? [...draft.blocks, block] : draft.blocks.with(index, block) });
+    },
+
+    save() {
+      if (result.success)
+        write(
+          (db) => saveWorkout(db, result.data),
+          () => setStatus('saved'),
+        );
+      else setStatus('refused');
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { GuideSheet } from '../../components/Guide/GuideSheet';
+import { DemoCounters } from '../../components/Home/DemoCounters';
+import { GoalPanel } from '../../components/Home/GoalPanel';
+import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
+import { NoGyroscope } from '../../components/NoGyroscope';
+import { Screen, ScreenBody } from '../../components/Screen';
+import { SportPicker } from '../../components/SportPicker';
+import { Tag } from '../../components/Tag';
+import { TabTitle } from '../../components/TopBar';
+import { SESSION_LABELS } from '../../constants/labels.constants';
+import { ROUTES } from '../../constants/routes.constants';
+import { useHasGyroscope } from '../../hooks/queries/useHasGyroscope';
+import { useAccess, useIsAwaitingRenewal } from '../../hooks/useAccess';
+import { useFirstGuide } from '../../hooks/useFirstGuide';
+import { useGate } from '../../hooks/useGate';
+import { useSettings } from '../../hooks/useSettings';
+import { styles } from '../../styles/Home/homeScreen.styles';
+
+export function HomeScreen({ navigation }) {
+  const { settings, change } = useSettings();
+  const access = useAccess();
+  const isAwaitingRenewal = useIsAwaitingRenewal();
+  const lacksGyroscope = useHasGyroscope() === false;
+  const gate = useGate();
+  const { afterGuide, guideProps } = useFirstGuide();
+
+  const modeProps = (feature, route, params) => ({
+    disabled: lacksGyroscope,
+    isLocked: !access[feature] && !isAwaitingRenewal,
+    onPress: () => gate(feature, () => afterGuide(() => start(route, params))),
+  });
+
+  // Two fingers on two modes must not start two sessions.
+  function start(route, params) {
+    if (navigation.isFocused()) navigation.navigate(route, params);
+  }
+
+  return (
+    <Screen isTab>
+      <TabTitle title="Thwock" titleStyle={styles.wordmark}>
+        {access.isPro && <Tag icon="star-four-points">Pro</Tag>}
+        {!access.isPro && !isAwaitingRenewal && <DemoCounters />}
+      </TabTitle>
+      <ScreenBody>
+        {lacksGyroscope && <NoGyroscope />}
+        <SportPicker value={settings.sport} onChange={(sport) => change({ sport })} />
+        <GoalPanel />
+        <MainModeCard
+          sport={settings.sport}
+          title={SESSION_LABELS.free}
+          detail="Whip it and hear the hit"
+          {...modeProps('freeHitting', ROUTES.hitting, { kind: 'free' })}
+        />
+        <View style={styles.modes}>
+          <ModeCard
+            icon="swap-horizontal"
+            title={SESSION_LABELS.rally}
+            detail="Silent and unlimited"
+            {...modeProps('rally', ROUTES.hitting, { kind: 'rally' })}
+          />
+          <ModeCard
+            icon="rotate-orbit"
+            title={SESSION_LABELS.analysis}
+            detail="See one stroke in 3D"
+            {...modeProps('capture', ROUTES.capture)}
+          />
+        </View>
+      </ScreenBody>
+      {guideProps && <GuideSheet {...guideProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { ActionButton } from '../../components/ActionButton';
+import { Callout } from '../../components/Callout';
+import { Field } from '../../components/Field';
+import { Figure } from '../../components/Figure';
+import { Note } from '../../components/Note';
+import { Fill, Row } from '../../components/Row';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
+import { Sheet } from '../../components/Sheet';
+import { SportPicker } from '../../components/SportPicker';
+import { TopBar } from '../../components/TopBar';
+import { BlockForm } from '../../components/Workouts/BlockForm';
+import { LeaveGuard } from '../../components/Workouts/LeaveGuard';
+import { SortableBlocks } from '../../components/Workouts/SortableBlocks';
+import { durationSecOf, MAX_BLOCKS } from '../../domain/workout/workout';
+import { countOf, formatClock } from '../../helpers/format.helper';
+import { useSettings } from '../../hooks/useSettings';
+import { useWorkoutDraft } from '../../hooks/useWorkoutDraft';
+import { styles } from '../../styles/Workouts/builderScreen.styles';
+
+export function BuilderScreen({ route, navigation }) {
+  const start = route.params.draft;
+  const { draft, change, errors, isSaved, hasUnsavedChanges, newBlock, putBlock, save } =
+    useWorkoutDraft(start);
+  const { blocks, sport } = draft;
+  const changeSettings = useSettings().change;
+  const [openBlock, setOpenBlock] = useState(null);
+  const scrollRef = useAnimatedRef();
+
+  // The list follows the chosen sport, so switch to the one that shows this workout.
+  useEffect(() => {
+    if (!isSaved) return;
+    changeSettings({ sport });
+    navigation.popToTop();
+  }, [isSaved, sport, changeSettings, navigation]);
+
+  function submitBlock(block) {
+    putBlock(block);
+    setOpenBlock(null);
+  }
+
+  function submit() {
+    // The name and its error are at the top.
+    scrollRef.current.scrollTo({ y: 0 });
+    save();
+  }
+
+  return (
+    <Screen>
+      <KeyboardAvoidingView behavior="padding" style={styles.form}>
+        <TopBar title={start.id ? 'Edit workout' : 'New workout'} />
+        <ScreenBody ref={scrollRef}>
+          <Field
+            label="Name"
+            value={draft.name}
+            error={errors.name}
+            onChangeText={(name) => change({ name })}
+          />
+          <SportPicker value={sport} onChange={(next) => change({ sport: next })} />
+          <SortableBlocks
+            blocks={blocks}
+            scrollRef={scrollRef}
+            onChange={(next) => change({ blocks: next })}
+            onEdit={setOpenBlock}
+          />
+          {blocks.length === 0 && (
+            <Note centered>
+              A block is one stroke, for a number of reps or seconds, and then a rest.
+            </Note>
+          )}
+          {errors.blocks && <Callout isProblem message={errors.blocks} />}
+          {blocks.length < MAX_BLOCKS ? (
+            <ActionButton mode="outlined" onPress={() => setOpenBlock(newBlock())}>
+              Add block
+            </ActionButton>
+          ) : (
+            <Note centered>A workout holds up to {MAX_BLOCKS} blocks.</Note>
+          )}
+        </ScreenBody>
+        <ScreenFooter>
+          <Row>
+            <Figure
+              label={countOf(blocks.length, 'block')}
+              value={formatClock(durationSecOf(blocks))}
+              unit="min"
+            />
+            <Fill>
+              <ActionButton onPress={submit}>Save</ActionButton>
+            </Fill>
+          </Row>
+        </ScreenFooter>
+      </KeyboardAvoidingView>
+      {openBlock && (
+        <Sheet holdsTyping title="Block" onDismiss={() => setOpenBlock(null)}>
+          <BlockForm block={openBlock} onSubmit={submitBlock} />
+        </Sheet>
+      )}
+      <LeaveGuard hasUnsavedChanges={hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { useState } from 'react';
+import { WorkoutOverview } from '../../components/Workouts/WorkoutOverview';
+import { WorkoutRun } from '../../components/Workouts/WorkoutRun';
+
+export function PlayerScreen({ route }) {
+  const { workout } = route.params;
+  const [isStarted, setIsStarted] = useState(false);
+
+  return isStarted ? (
+    <WorkoutRun workout={workout} />
+  ) : (
+    <WorkoutOverview workout={workout} onStart={() => setIsStarted(true)} />
+  );
+}
