@@ -1,0 +1,9 @@
+import '../src/polyfills';
+import { registerRootComponent } from 'expo';
+import { createServices } from '../src/services';
+import { DevShell } from './panel/DevShell';
+import { createWorkbench } from './workbench';
+
+const bench = createWorkbench(createServices());
+
+registerRootComponent(() => <DevShell bench={bench} />);

@@ -1,0 +1,50 @@
+import { DEMO } from '../../src/domain/access/allowance';
+import { STORE_MODES } from '../billing.fake';
+import { DevButton, DevSection } from './DevControls';
+import { MotionControls } from './MotionControls';
+
+export const FRAMES = [
+  { width: 390, height: 800 },
+  { width: 360, height: 640 },
+  { width: 412, height: 915 },
+];
+
+const SPENT_DEMO = { swingsLeft: 0, workoutsLeft: 0, replaysLeft: 0 };
+
+export function DevPanel({ bench, storeMode, onStoreMode, frame, onFrame, restartAfter }) {
+  return (
+    <>
+      {bench.sensors && <MotionControls sensors={bench.sensors} restartAfter={restartAfter} />}
+      <DevSection title="Store">
+        {STORE_MODES.map((mode) => (
+          <DevButton
+            key={mode}
+            label={mode}
+            isOn={mode === storeMode}
+            onPress={() => onStoreMode(mode)}
+          />
+        ))}
+      </DevSection>
+      <DevSection title="Data">
+        <DevButton label="Reset the demo" onPress={() => restartAfter(() => bench.setDemo(DEMO))} />
+        <DevButton
+          label="Spend the demo"
+          onPress={() => restartAfter(() => bench.setDemo(SPENT_DEMO))}
+        />
+        <DevButton label="Add sample history" onPress={() => restartAfter(bench.addHistory)} />
+      </DevSection>
+      {frame && (
+        <DevSection title="Phone size">
+          {FRAMES.map((size) => (
+            <DevButton
+              key={size.width}
+              label={`${size.width} × ${size.height}`}
+              isOn={size === frame}
+              onPress={() => onFrame(size)}
+            />
+          ))}
+        </DevSection>
+      )}
+    </>
+  );
+}
