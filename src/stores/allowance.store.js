@@ -6,18 +6,22 @@ import { createSavedObject } from '../helpers/savedObject.helper';
 
 export async function openAllowanceStore({ services, database, fail }) {
   const saved = createSavedObject(services, 'allowance', allowanceSchema);
-  // Android's key-value store wipes itself when its file is corrupt, so a missing allowance does
-  // not prove a fresh install.
-  const allowance =
-    (await saved.load()) ??
-    allowanceAfter(await database.read(selectDemoUse), services.clock.now());
+  const save = (value) => saved.save(value).catch((error) => fail(FAILURES.allowance, error));
+
+  let allowance = await saved.load();
+  if (!allowance) {
+    // Android's key-value store wipes itself when its file is corrupt, so a missing allowance does
+    // not prove a fresh install.
+    allowance = allowanceAfter(await database.read(selectDemoUse), services.clock.now());
+    save(allowance);
+  }
 
   return createStore((set, get) => ({
     allowance,
 
     async spend(counter) {
       set({ allowance: spendOne(get().allowance, counter) });
-      await saved.save(get().allowance).catch((error) => fail(FAILURES.allowance, error));
+      await save(get().allowance);
     },
   }));
 }
