@@ -27,11 +27,11 @@ export function createBurstFinder({ rangeRadS, onMeasure, onEnd }) {
   let valleyAngVel = 0;
 
   function measure(sample, angVel) {
-    if (angVel > burst.peakAngVel) {
-      burst.peakAngVel = angVel;
-      burst.peak = sample;
-    }
-    burst.saturated ||= isSaturated(sample, rangeRadS);
+    // A clipped sample reads too low, so it outranks the whole ones before it as the peak.
+    const startsClipping = !burst.saturated && isSaturated(sample, rangeRadS);
+    if (startsClipping || angVel > burst.peakAngVel) burst.peak = sample;
+    burst.peakAngVel = Math.max(burst.peakAngVel, angVel);
+    burst.saturated ||= startsClipping;
     onMeasure(burst, angVel);
   }
 
