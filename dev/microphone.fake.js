@@ -16,12 +16,18 @@ export function createFakeMicrophone(uriOf = (name) => `file:///${name}`) {
 
   async function record({ maxMs, signal, onLevel }) {
     if (!room.isPermitted) throw new Error('RECORD_AUDIO permission has not been granted');
-    for (let tMs = METER_INTERVAL_MS; tMs <= maxMs && !signal.aborted; tMs += METER_INTERVAL_MS) {
-      await new Promise((resolve) => setTimeout(resolve, METER_INTERVAL_MS));
-      const hearsClap =
-        room.clapAtMs !== null && tMs > room.clapAtMs && tMs <= room.clapAtMs + CLAP_MS;
-      onLevel({ tMs, db: hearsClap ? CLAP_DB : ROOM_DB });
-    }
+    let tMs = 0;
+    let meter;
+    await new Promise((resolve) => {
+      meter = setInterval(() => {
+        tMs += METER_INTERVAL_MS;
+        const hearsClap =
+          room.clapAtMs !== null && tMs > room.clapAtMs && tMs <= room.clapAtMs + CLAP_MS;
+        onLevel({ tMs, db: hearsClap ? CLAP_DB : ROOM_DB });
+        if (tMs >= maxMs || signal.aborted) resolve();
+      }, METER_INTERVAL_MS);
+    });
+    clearInterval(meter);
     if (room.isBroken) throw new Error('stop failed.');
     takes += 1;
     return write(`cache/take-${takes}.m4a`);

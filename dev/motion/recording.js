@@ -13,7 +13,8 @@ export class RecordingError extends Error {}
 
 const badLine = (line, problem) => new RecordingError(`line ${line}: ${problem}`);
 
-function rowsOf(text) {
+function rowsOf(fileText) {
+  const text = fileText.replace(/\r\n?/g, '\n');
   const { data, errors } = Papa.parse(text, {
     // Empty rows would throw the guess off, but are kept below so that line numbers stay true.
     delimiter: Papa.parse(text, { preview: 10, skipEmptyLines: 'greedy' }).meta.delimiter,

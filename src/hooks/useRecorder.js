@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { loudnessOf, MAX_TAKE_MS, onsetMsOf } from '../domain/sound/onset';
 import { useCore } from './useCore';
@@ -11,20 +11,29 @@ export function useRecorder() {
   const [{ take, problem }, setResult] = useState({});
   const loudness = useSharedValue(0);
   const stopper = useRef(null);
+  const isClosed = useRef(false);
+  const stop = () => stopper.current.abort();
+
+  function recordWhileActive(options) {
+    const unsubscribe = appState.subscribe((isActive) => {
+      if (!isActive) stop();
+    });
+    return recorder.record(options).finally(unsubscribe);
+  }
 
   async function recordTake(signal) {
     if (!(await recorder.requestPermission())) return { problem: 'denied' };
-    if (signal.aborted || !appState.isActive()) return {};
+    if (signal.aborted) return {};
 
     const levels = [];
     function onLevel(level) {
       levels.push(level);
       loudness.set(loudnessOf(level.db));
     }
-    const uri = await recorder.record({ maxMs: MAX_TAKE_MS, signal, onLevel });
+    const uri = await recordWhileActive({ maxMs: MAX_TAKE_MS, signal, onLevel });
 
     const onsetMs = onsetMsOf(levels);
-    if (onsetMs !== null) return { take: { id: ids.next(), uri, onsetMs } };
+    if (onsetMs !== null && !isClosed.current) return { take: { id: ids.next(), uri, onsetMs } };
     soundFiles.remove(uri);
     return { problem: 'silent' };
   }
@@ -42,8 +51,13 @@ export function useRecorder() {
       loudness.set(0);
     });
 
-  const stop = useCallback(() => stopper.current?.abort(), []);
-  useEffect(() => stop, [stop]);
+  useEffect(
+    () => () => {
+      isClosed.current = true;
+      stopper.current?.abort();
+    },
+    [],
+  );
 
   // A take is a temporary file. Keeping it makes a copy.
   useEffect(

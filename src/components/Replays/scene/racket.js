@@ -7,6 +7,7 @@ import {
   TubeGeometry,
   Vector3,
 } from 'three';
+import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import { SWEET_SPOT_M } from '../../../domain/replay/courts';
 import { colors } from '../../../theme/colors';
 import { BOTH_SIDES, evenSteps, groupOf, linesOf, meshOf, rodBetween, solid } from './parts';
@@ -39,13 +40,19 @@ const HEAD_SHAPES = {
 
 export const faceGeometryOf = (sport) => new ShapeGeometry(HEAD_SHAPES[sport]());
 
-export function rimGeometryOf(sport, radius) {
+function rimGeometryOf(sport, radius) {
   const points = HEAD_SHAPES[sport]()
     .getSpacedPoints(32)
     .slice(1)
     .map(({ x, y }) => new Vector3(x, y, 0));
   return new TubeGeometry(new CatmullRomCurve3(points, true), 48, radius, 6, true);
 }
+
+export const outlineGeometryOf = (sport) =>
+  mergeGeometries([
+    rimGeometryOf(sport, 0.004),
+    rodBetween([0, 0, 0], [0, SWEET_SPOT_M[sport] - 0.16, 0], 0.004),
+  ]);
 
 const gripUpTo = (topM) =>
   new Mesh(rodBetween([0, BUTT_M, 0], [0, topM, 0], 0.018), solid(colors.white));

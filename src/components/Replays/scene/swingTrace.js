@@ -3,12 +3,15 @@ import {
   Color,
   ConeGeometry,
   Float32BufferAttribute,
+  InstancedMesh,
+  Matrix4,
   Mesh,
   MeshBasicMaterial,
   OctahedronGeometry,
   Quaternion,
   SphereGeometry,
   TorusGeometry,
+  Vector3,
 } from 'three';
 import { range } from '../../../domain/math';
 import { SWEET_SPOT_M } from '../../../domain/replay/courts';
@@ -16,7 +19,7 @@ import { UP } from '../../../domain/replay/orientation';
 import { pointOnRacket } from '../../../domain/replay/replayModel';
 import { colors } from '../../../theme/colors';
 import { BOTH_SIDES, groupOf, meshOf, placeAtPose, rodBetween, seeThrough, solid } from './parts';
-import { faceGeometryOf, rimGeometryOf } from './racket';
+import { faceGeometryOf, outlineGeometryOf } from './racket';
 
 const GHOST_EVERY_MS = 40;
 const RIBBON_HALF_WIDTH_M = 0.13;
@@ -48,13 +51,16 @@ function buildRibbon({ sport, swingPoses }) {
 
 function buildGhosts({ sport, swingPoses, contact }) {
   const poses = swingPoses.filter(({ tMs }) => (tMs - contact.tMs) % GHOST_EVERY_MS === 0);
-  const outlines = poses.flatMap(({ orientation, hand }) =>
-    [
-      rimGeometryOf(sport, 0.004),
-      rodBetween([0, 0, 0], [0, SWEET_SPOT_M[sport] - 0.16, 0], 0.004),
-    ].map((geometry) => geometry.applyQuaternion(orientation).translate(...hand.toArray())),
+  const ghosts = new InstancedMesh(
+    outlineGeometryOf(sport),
+    seeThrough(colors.white, 0.45),
+    poses.length,
   );
-  return meshOf(outlines, seeThrough(colors.white, 0.35));
+  const lifeSize = new Vector3(1, 1, 1);
+  poses.forEach(({ hand, orientation }, index) =>
+    ghosts.setMatrixAt(index, new Matrix4().compose(hand, orientation, lifeSize)),
+  );
+  return ghosts;
 }
 
 /** The string face at contact, with an arrow for where it points. */
