@@ -10,6 +10,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/support/setup.js'],
+  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [ignoredPackages.replace('(?!(', `(?!(${ES_MODULES}|`), ...otherIgnored],
   testTimeout: 120_000,
 };

@@ -43,14 +43,26 @@ export function controlsOf(page) {
     shown(phone.getByLabel(name, { exact: true }).or(phone.getByText(name, { exact: true })));
   const dev = (name) => panel.getByRole('button', { name, exact: true }).click();
 
+  const see = (name) => named(name).waitFor();
+  const tap = (name) => named(name).click();
+
   return {
     page,
     phone,
     dev,
-    see: (name) => named(name).waitFor(),
-    tap: (name) => named(name).click(),
+    see,
+    tap,
     openTab: (name) => phone.getByRole('tab', { name }).click(),
     type: (label, text) => phone.getByRole('textbox', { name: label }).fill(text),
+
+    /** From Home to a new replay that has played to its end. */
+    async recordReplay(motion) {
+      await tap('Shot Analysis');
+      await tap('Record a stroke');
+      await see('Ready');
+      await dev(motion);
+      await see('Play');
+    },
 
     async swing(motion) {
       await dev(motion);

@@ -11,6 +11,7 @@ export async function openHeadlessSession({
   settings = {},
   stroke = 'forehand',
   rangeRadS = 34.9,
+  services,
 } = {}) {
   const samples = createEmitter();
   let nowMs = 0;
@@ -19,7 +20,7 @@ export async function openHeadlessSession({
     clock: { now: Date.now, steadyMs: () => nowMs },
   });
   const gyroscope = { rangeRadS: () => rangeRadS, subscribe: samples.subscribe };
-  const core = await openCore({ ...phone.services, gyroscope });
+  const core = await openCore({ ...phone.services, gyroscope, ...services });
 
   const session = createSwingSession(core, {
     kind: 'free',

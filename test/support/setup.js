@@ -1,5 +1,5 @@
-import { format } from 'node:util';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
+import { failTestsThatWarn } from './warnings';
 
 // The native halves of these libraries, as their own docs set them up for Jest.
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -9,17 +9,5 @@ jest.mock(
 );
 
 fc.configureGlobal({ seed: 2027 });
-
-let warnings = [];
-
-beforeEach(() => {
-  global.setTimeZone('Europe/Madrid');
-  warnings = [];
-  for (const level of ['warn', 'error']) {
-    jest.spyOn(console, level).mockImplementation((...parts) => warnings.push(format(...parts)));
-  }
-});
-
-afterEach(() => {
-  if (warnings.length > 0) throw new Error(`The test logged a warning:\n${warnings.join('\n')}`);
-});
+failTestsThatWarn();
+beforeEach(() => global.setTimeZone('Europe/Madrid'));

@@ -1,0 +1,50 @@
+import { MathUtils } from 'three';
+import { scaled } from '../../../dev/motion/gravity';
+import { flick, volley, whip } from '../../../dev/motion/strokes';
+import { shaftOf } from '../../../src/domain/replay/orientation';
+import { poseAtTime } from '../../../src/domain/replay/replayModel';
+import { modelOf } from '../../support/replays';
+
+const sideOfContact = ({ contactPoint, stance }) => Math.sign(contactPoint.x - stance.x);
+
+test('the racket’s head travels toward the net at the peak', () => {
+  const model = modelOf(whip());
+  const [before, after] = [-30, 30].map((ms) =>
+    shaftOf(poseAtTime(model, model.contact.tMs + ms).orientation),
+  );
+
+  expect(after.sub(before).setY(0).normalize().z).toBeCloseTo(-1);
+});
+
+// A left-hander's forehand turns the way that a right-hander's backhand does.
+test.each([
+  ['right', 'forehand', 'forehand', 1],
+  ['right', 'backhand', 'backhand', -1],
+  ['left', 'forehand', 'backhand', -1],
+  ['left', 'backhand', 'forehand', 1],
+])('a %s-hander’s %s is met on the proper side', (hand, stroke, shape, side) => {
+  expect(sideOfContact(modelOf(whip(shape), { hand, stroke }))).toBe(side);
+});
+
+test('a volley is shown on the side that it was played on', () => {
+  expect(
+    [0, 1].map((index) => sideOfContact(modelOf(volley(index), { stroke: 'volley' }))),
+  ).toEqual([1, -1]);
+});
+
+test('a tennis serve is met overhead', () => {
+  expect(modelOf(whip('serve'), { stroke: 'serve' }).contactPoint.y).toBeGreaterThan(2.4);
+});
+
+test.each(['padel', 'pickleball'])('a %s serve is met below the waist', (sport) => {
+  expect(modelOf(whip('underarm'), { sport, stroke: 'serve' }).contactPoint.y).toBeLessThan(1);
+});
+
+test('a face tilted toward the sky is open by that angle', () => {
+  const tilt = MathUtils.degToRad(20);
+  const startUp = { x: Math.cos(tilt), y: 0, z: Math.sin(tilt) };
+  const { at, durationMs } = flick(20, 300);
+  const levelSwing = { durationMs, startUp, at: (tMs) => scaled(startUp, at(tMs).x) };
+
+  expect(modelOf(levelSwing).faceOpenDeg).toBeCloseTo(20, 1);
+});

@@ -1,0 +1,58 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { flick } from '../../dev/motion/strokes';
+import { wait } from '../support/app';
+import { find, pressBack, startFreeHitting, tap } from '../support/player';
+
+const isStopped = () => screen.queryByText('Keep going') !== null;
+
+async function startMoving() {
+  const phone = await startFreeHitting();
+  phone.sensors.play(flick(3, 4000));
+  await wait(1500);
+  return phone;
+}
+
+test('a touch during a swing does nothing', async () => {
+  await startMoving();
+  await tap('Stop');
+  expect(isStopped()).toBe(false);
+});
+
+test('Back during a swing does nothing', async () => {
+  await startMoving();
+  await pressBack();
+  expect(find('Stop')).toBeVisible();
+});
+
+test('Back on a still phone leads to the summary', async () => {
+  await startFreeHitting();
+  await pressBack();
+  expect(isStopped()).toBe(true);
+});
+
+test.each([
+  ['several fingers', 'pressIn', { nativeEvent: { touches: [{}, {}] } }],
+  ['a resting finger', 'longPress', {}],
+])('a touch by %s does nothing', async (_, eventName, event) => {
+  await startFreeHitting();
+  fireEvent(find('Stop'), eventName, event);
+  await tap('Stop');
+  expect(isStopped()).toBe(false);
+});
+
+test('controls work when the sensor has gone silent in mid-swing', async () => {
+  const phone = await startMoving();
+  phone.sensors.configure({ isStalled: true });
+  await wait(600);
+
+  await tap('Stop');
+
+  expect(isStopped()).toBe(true);
+});
+
+test('TalkBack can stop a session while the phone moves', async () => {
+  await startMoving();
+  fireEvent(find('Stop'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+  await wait(100);
+  expect(isStopped()).toBe(true);
+});

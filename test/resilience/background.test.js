@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { comeBackAt, launchApp, lockPhone, TODAY, unlockPhone } from '../support/app';
+import { find, openTab, recordReplay, tap } from '../support/player';
+
+test.each([
+  ['Home', [], 'Free Hitting'],
+  ['Home', ['Free Hitting'], 'Resume'],
+  ['Home', ['Rally', 'Stop'], 'Keep going'],
+  ['Home', ['Shot Analysis', 'Record a stroke'], 'Record a stroke'],
+  ['Home', ['Left in your demo'], 'Start free trial'],
+  ['Workouts', ['Loosen Up'], 'Start'],
+  ['Workouts', ['Loosen Up', 'Start'], 'Resume'],
+  ['Workouts', ['New workout', 'Add block'], 'Target (reps)'],
+  ['Replays', [], 'Starred'],
+  ['Stats', [], 'Swings: 0'],
+  ['Settings', ['Hit sounds', 'Record your own', 'Record'], 'That take was silent'],
+])(
+  '%s, then %j, goes quiet in the background and comes back to "%s"',
+  async (tab, taps, expected) => {
+    const phone = await launchApp();
+    await openTab(tab);
+    for (const name of taps) await tap(name);
+
+    await lockPhone(phone);
+    expect([phone.sensors.listenerCount(), phone.seen.isAwake]).toEqual([0, false]);
+
+    await unlockPhone(phone);
+    expect(find(expected)).toBeVisible();
+  },
+);
+
+test('the viewer comes back with its controls as they were', async () => {
+  const phone = await launchApp();
+  await recordReplay(phone);
+  await tap('Above');
+
+  await comeBackAt(phone, `${TODAY} 11:00`);
+
+  expect(screen.getByRole('radio', { name: 'Above' })).toBeChecked();
+});

@@ -1,0 +1,67 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { screen } from '@testing-library/react-native';
+import { launchApp } from '../support/app';
+import { find, openTab, tap } from '../support/player';
+
+// What a player stored with a release must open in every later one. Never edit a fixture: add a
+// folder for each new format, with the same practice in it.
+describe.each(readdirSync('test/fixtures'))('data in %s', (format) => {
+  const read = (name) => readFileSync(`test/fixtures/${format}/${name}`);
+  const launch = (store = 'offline') =>
+    launchApp({
+      at: '2027-03-11 12:00',
+      store,
+      databaseFile: read('thwock.db'),
+      saved: JSON.parse(read('storage.json')),
+    });
+
+  test('keeps today’s ring and Pro', async () => {
+    await launch();
+    expect(find('Today: 4 of 30 swings')).toBeVisible();
+    expect(find('Pro')).toBeVisible();
+  });
+
+  test('keeps the demo counters', async () => {
+    await launch('expired');
+    expect(find('7 swings · 1 workout · 4 replays')).toBeVisible();
+  });
+
+  test('keeps the totals and records', async () => {
+    await launch();
+    await openTab('Stats');
+    for (const figure of [
+      'Swings: 7',
+      'Sessions: 3',
+      'Workouts: 1',
+      'Longest streak: 2 days',
+      '≥ 57 mph',
+    ])
+      expect(find(figure)).toBeVisible();
+  });
+
+  test('opens its starred replay', async () => {
+    await launch();
+    await openTab('Replays');
+    await tap('Starred');
+    await tap('Lob test');
+    expect(find('Ball (est.): 21 mph')).toBeVisible();
+  });
+
+  test('keeps the player’s workout', async () => {
+    await launch();
+    await openTab('Workouts');
+    await tap('Tennis');
+    await tap('Sunday drill');
+    expect(find('2 reps · rest 5 s')).toBeVisible();
+  });
+
+  test('keeps the settings and the player’s sound', async () => {
+    await launch();
+    await openTab('Settings');
+    expect(screen.getByRole('radio', { name: 'Club' })).toBeChecked();
+    expect(screen.getByRole('switch', { name: /Daily reminder/ })).toBeChecked();
+
+    await tap('Hit sounds');
+    expect(screen.getByRole('radio', { name: /Clap/ })).toBeChecked();
+  });
+});

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { whip } from '../../../dev/motion/strokes';
+import { comeBackAt, launchApp, openApp, restartApp, setUpPhone } from '../../support/app';
+import { find, openTab, practise, startSession, swing, tap } from '../../support/player';
+
+test('the chosen sport is still chosen after a restart', async () => {
+  const phone = await launchApp();
+  await tap('Pickleball');
+  await restartApp(phone);
+  expect(screen.getByRole('radio', { name: 'Pickleball' })).toBeChecked();
+});
+
+test('a phone with no gyroscope says so, and its sessions are disabled', async () => {
+  const phone = await setUpPhone();
+  phone.sensors.configure({ isPresent: false });
+  await openApp(phone);
+
+  expect(find('This device has no gyroscope')).toBeVisible();
+  for (const mode of ['Free Hitting', 'Rally', 'Shot Analysis']) expect(find(mode)).toBeDisabled();
+});
+
+test('the level picked in the first guide applies to the session that follows', async () => {
+  const phone = await launchApp({ saved: {} });
+  await tap('Free Hitting');
+  await tap('Advanced');
+  await startSession('Got it');
+
+  await swing(phone, whip());
+
+  expect(find('Silent. Loosen up and whip it')).toBeVisible();
+});
+
+test('the guide comes only before the first session', async () => {
+  const phone = await launchApp({ saved: {} });
+  await tap('Rally');
+  await tap('Got it');
+  await restartApp(phone);
+
+  await tap('Rally');
+
+  expect(find(/Take your grip/)).toBeVisible();
+});
+
+test('a new goal applies from today, and past days keep theirs', async () => {
+  const phone = await launchApp();
+  await practise(phone, whip());
+  await comeBackAt(phone, '2027-03-11 09:00');
+  await practise(phone, whip());
+
+  await openTab('Settings');
+  await tap('40');
+
+  expect(phone.sqlite.query('SELECT goal FROM days ORDER BY date')).toEqual([
+    { goal: 20 },
+    { goal: 40 },
+  ]);
+});

@@ -1,0 +1,68 @@
+import { repeated } from '../../../dev/motion/motion';
+import { flick, slowPush } from '../../../dev/motion/strokes';
+import { launchApp, lockPhone, wait } from '../../support/app';
+import { find, recordReplay, startCapture, storedCount, tap } from '../../support/player';
+
+test('"Ready" waits until the phone is still', async () => {
+  const phone = await launchApp();
+  phone.sensors.play({ durationMs: 6000, at: () => ({ x: 1.5, y: 0, z: 0 }) });
+
+  await startCapture();
+  expect(phone.speech.started).toEqual([]);
+
+  await wait(2500);
+  expect(phone.speech.started).toEqual(['Ready']);
+});
+
+test('no stroke in 15 seconds saves and spends nothing', async () => {
+  const phone = await launchApp();
+  await startCapture();
+  await wait(15_000);
+
+  expect(find('No stroke in 15 seconds')).toBeVisible();
+  expect(find('5 demo replays left')).toBeVisible();
+  expect(storedCount(phone, 'sessions')).toBe(0);
+});
+
+test('a capture takes one stroke, which counts toward the goal', async () => {
+  const phone = await launchApp();
+  await recordReplay(
+    phone,
+    repeated(3, 600, () => flick(20, 400)),
+  );
+  await tap('Back');
+  expect(find('Today: 1 of 20 swings')).toBeVisible();
+});
+
+test('a slow push is captured too', async () => {
+  await recordReplay(await launchApp(), slowPush());
+  expect(find('Ball (est.): 24 km/h')).toBeVisible();
+});
+
+test('a stroke is kept if the phone is locked just after it', async () => {
+  const phone = await launchApp();
+  await startCapture();
+  phone.sensors.play(flick(20, 400));
+  await wait(500);
+
+  await lockPhone(phone);
+
+  expect(storedCount(phone, 'replays')).toBe(1);
+});
+
+test('a replay that could not be saved is saved on a second try', async () => {
+  const phone = await launchApp();
+  phone.disk.setFull(true);
+  await recordReplay(phone);
+
+  phone.disk.setFull(false);
+  await tap('Try again');
+
+  expect(find('Tennis forehand')).toBeVisible();
+});
+
+test('with no replays left, Shot Analysis opens the paywall', async () => {
+  await launchApp({ demo: { replaysLeft: 0 } });
+  await tap('Shot Analysis');
+  expect(find('You’ve used your demo replays')).toBeVisible();
+});

@@ -1,0 +1,61 @@
+import { fireEvent } from '@testing-library/react-native';
+import { whip } from '../../../dev/motion/strokes';
+import { FAILURES } from '../../../src/constants/failures.constants';
+import { PRODUCT_IDS } from '../../../src/domain/access/entitlement';
+import { launchApp, NO_DEMO } from '../../support/app';
+import { find, openTab, practise, tap, type } from '../../support/player';
+
+async function openSettings(options) {
+  const phone = await launchApp(options);
+  await openTab('Settings');
+  return phone;
+}
+
+test('Pro can set a goal of any number', async () => {
+  await openSettings({ store: 'active' });
+  await tap('Your own number');
+  type('Swings', ' 125 ');
+  await tap('Save');
+
+  await openTab('Home');
+  expect(find('Today: 0 of 125 swings')).toBeVisible();
+});
+
+test('a higher sensitivity makes a slower swing a hit', async () => {
+  const phone = await openSettings();
+  fireEvent(find('Sensitivity'), 'valueChange', 130);
+  await openTab('Home');
+
+  await practise(phone, whip('forehand', 13), 'Free Hitting');
+
+  expect(phone.sounds.hits()).toHaveLength(1);
+});
+
+test.each(['Your own number', 'Sensitivity', 'Hit sounds', 'Speak each speed'])(
+  'after the demo, "%s" opens the paywall',
+  async (row) => {
+    await openSettings({ demo: NO_DEMO });
+    await tap(row);
+    expect(find('Start free trial')).toBeVisible();
+  },
+);
+
+test('a restored subscription shows its plan', async () => {
+  const phone = await openSettings();
+  phone.billing.setMode('trial');
+  await tap('Restore purchases');
+  expect(find('Yearly plan, in its free trial')).toBeVisible();
+});
+
+test('a subscriber can reach their plan in Google Play', async () => {
+  const phone = await openSettings({ store: 'active' });
+  await tap('Manage in Google Play');
+  expect(phone.seen.links).toEqual([PRODUCT_IDS.yearly]);
+});
+
+test('a setting that cannot be saved says so', async () => {
+  const phone = await openSettings();
+  phone.disk.setFull(true);
+  await tap('mph');
+  expect(find(FAILURES.settings)).toBeOnTheScreen();
+});

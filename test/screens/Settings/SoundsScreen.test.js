@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { whip } from '../../../dev/motion/strokes';
+import { MAX_TAKE_MS } from '../../../src/domain/sound/onset';
+import { launchPro, wait } from '../../support/app';
+import { find, openTab, practise, tap } from '../../support/player';
+
+async function openSounds(room) {
+  const phone = await launchPro();
+  Object.assign(phone.microphone.room, room);
+  await openTab('Settings');
+  await tap('Hit sounds');
+  return phone;
+}
+
+async function recordTake() {
+  await tap('Record your own');
+  await tap('Record');
+  await wait(MAX_TAKE_MS);
+}
+
+async function hitOnce(phone, motion = whip()) {
+  await tap('Back');
+  await openTab('Home');
+  await practise(phone, motion, 'Free Hitting');
+  return phone.sounds.played.at(-1);
+}
+
+test('a chosen sound is previewed, and then plays for hits', async () => {
+  const phone = await openSounds();
+  await tap('Wooden racket');
+  await hitOnce(phone);
+  expect(phone.sounds.hits()).toEqual(['wood-medium', 'wood-medium']);
+});
+
+test('with dynamic hits, a hard swing plays the hard sample', async () => {
+  const phone = await openSounds();
+  await tap('Dynamic hits');
+  expect(await hitOnce(phone, whip('forehand', 28))).toEqual({ id: 'tennis-hard' });
+});
+
+test('an own sound plays from the documents folder, past its 600 ms of silence', async () => {
+  const phone = await openSounds({ clapAtMs: 600 });
+  await recordTake();
+  await tap('Keep');
+
+  expect(await hitOnce(phone)).toMatchObject({ uri: 'file:///documents/take-1.m4a', onsetMs: 600 });
+});
+
+test('a take can be heard before it is kept', async () => {
+  const phone = await openSounds();
+  await recordTake();
+  await tap('Listen');
+  expect(phone.sounds.played).toMatchObject([{ uri: 'file:///cache/take-1.m4a' }]);
+});
+
+test('a take that is not kept leaves no file', async () => {
+  const phone = await openSounds();
+  await recordTake();
+  await tap('Close');
+  expect(phone.microphone.files.size).toBe(0);
+});
+
+test('closing the sheet in the middle of a take leaves no file', async () => {
+  const phone = await openSounds({ clapAtMs: 100 });
+  await tap('Record your own');
+  await tap('Record');
+  await tap('Close');
+  expect(phone.microphone.files.size).toBe(0);
+});
+
+test('deleting the chosen sound removes its file and goes back to the sport’s', async () => {
+  const phone = await openSounds();
+  await recordTake();
+  await tap('Keep');
+
+  await tap('Delete My sound');
+  await tap('Delete');
+
+  expect(phone.microphone.files.size).toBe(0);
+  expect(screen.getByRole('radio', { name: /Match my sport/ })).toBeChecked();
+});
+
+test.each([
+  [{ isPermitted: false }, 'The microphone is off for Thwock'],
+  [{ clapAtMs: null }, 'That take was silent'],
+  [{ isBroken: true }, 'The recording failed'],
+])('a microphone with %j gets "%s"', async (room, message) => {
+  await openSounds(room);
+  await recordTake();
+  expect(find(message)).toBeVisible();
+});

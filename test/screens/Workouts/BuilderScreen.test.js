@@ -1,0 +1,126 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { whip } from '../../../dev/motion/strokes';
+import { FAILURES } from '../../../src/constants/failures.constants';
+import { launchApp, launchPro, NO_DEMO } from '../../support/app';
+import { find, openTab, pressBack, swing, tap, type } from '../../support/player';
+import {
+  addBlock,
+  openBuilder,
+  openOwnWorkout,
+  repsBlock,
+  startOwnWorkout,
+} from '../../support/workouts';
+
+test('an empty workout gets an error for its name and for its blocks', async () => {
+  await openBuilder();
+  await tap('Save');
+
+  expect(find('Enter a name.')).toBeVisible();
+  expect(find('Add at least one block.')).toBeVisible();
+});
+
+test.each([
+  ['Reps', 'Target (reps)', '201', '1 to 200'],
+  ['Timed', 'Target (seconds)', '9', '10 to 600'],
+  ['Reps', 'Rest (seconds)', '301', '0 to 300'],
+])('%s: "%s" of %s gets its limits', async (blockType, field, text, limits) => {
+  await openBuilder();
+  await tap('Add block');
+  await tap(blockType);
+  type(field, text);
+
+  await tap('Done');
+
+  expect(find(`Enter a whole number from ${limits}.`)).toBeVisible();
+});
+
+test('the total adds up the work and the rests between blocks', async () => {
+  await openBuilder();
+  await addBlock('Forehand', '10', '20');
+  await addBlock('Serve', '5', '60');
+  expect(find('2 blocks: 1:20 min')).toBeVisible();
+});
+
+test('TalkBack can move a block', async () => {
+  await openBuilder();
+  await addBlock('Forehand', '10', '0');
+  await addBlock('Serve', '5', '0');
+
+  fireEvent(find('2. Serve, 5 reps'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveUp' },
+  });
+
+  expect(find('1. Serve, 5 reps')).toBeVisible();
+});
+
+test('a workout with 30 blocks takes no more', async () => {
+  await openOwnWorkout(Array(30).fill(repsBlock('dink', 5)));
+  await tap('Edit');
+
+  expect(find('A workout holds up to 30 blocks.')).toBeVisible();
+  expect(screen.queryByText('Add block')).toBeNull();
+});
+
+test('leaving with unsaved changes asks first, and staying keeps them', async () => {
+  await openBuilder();
+  type('Name', 'Half done');
+
+  await pressBack();
+  await tap('Keep editing');
+
+  expect(find('Name')).toHaveDisplayValue('Half done');
+});
+
+test('a failed save says so, and keeps the workout in the builder', async () => {
+  const phone = await openOwnWorkout([repsBlock('dink', 5)]);
+  await tap('Copy');
+  phone.disk.setFull(true);
+
+  await tap('Save');
+
+  expect(find(FAILURES.change)).toBeOnTheScreen();
+  expect(find('Name')).toHaveDisplayValue('Mine copy');
+});
+
+test('a built-in workout can be copied', async () => {
+  await launchPro();
+  await openTab('Workouts');
+  await tap('Serve Day');
+  await tap('Copy');
+  await tap('Save');
+
+  expect(find('Serve Day copy')).toBeVisible();
+  expect(find('Yours · 7 min · 7 blocks')).toBeVisible();
+});
+
+test('editing replaces the workout', async () => {
+  const phone = await openOwnWorkout([repsBlock('dink', 5), repsBlock('serve', 5)]);
+  await tap('Edit');
+  await tap('Remove block 1');
+  await tap('Save');
+
+  expect(phone.sqlite.query('SELECT workoutId, stroke FROM workoutBlocks')).toEqual([
+    { workoutId: 'mine', stroke: 'serve' },
+  ]);
+});
+
+test('deleting a workout leaves its past sessions', async () => {
+  const phone = await startOwnWorkout([repsBlock('forehand', 1)]);
+  await swing(phone, whip());
+  await tap('Done');
+  await tap('Mine');
+  await tap('Delete Mine');
+  await tap('Delete');
+
+  await openTab('Stats');
+  expect(find('Workouts: 1')).toBeVisible();
+  await tap('Session history');
+  expect(find('Mine')).toBeVisible();
+});
+
+test('after the demo, "New workout" opens the paywall', async () => {
+  await launchApp({ demo: NO_DEMO });
+  await openTab('Workouts');
+  await tap('New workout');
+  expect(find('Build your own workouts')).toBeVisible();
+});

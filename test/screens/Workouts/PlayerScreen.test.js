@@ -1,0 +1,102 @@
+import { holdStill, inSequence } from '../../../dev/motion/motion';
+import { whip } from '../../../dev/motion/strokes';
+import { DEMO } from '../../../src/domain/access/allowance';
+import { comeBackAt, launchApp, TODAY, wait } from '../../support/app';
+import {
+  find,
+  openTab,
+  startSession,
+  storedCount,
+  storedValue,
+  swing,
+  tap,
+  whips,
+} from '../../support/player';
+import { openOwnWorkout, repsBlock, startOwnWorkout, timedBlock } from '../../support/workouts';
+
+const TWO_BLOCKS = [repsBlock('backhand', 2, 10), repsBlock('serve', 2)];
+
+test('the list shows the chosen sport’s workouts, with their length', async () => {
+  await launchApp();
+  await openTab('Workouts');
+  await tap('Padel');
+
+  expect(find('Back-Glass Ladder')).toBeVisible();
+  expect(find('Ladder · 6 min · 9 blocks')).toBeVisible();
+});
+
+test('the demo workout is spent at the first "Go", as the player was told', async () => {
+  const phone = await openOwnWorkout(TWO_BLOCKS, { demo: DEMO });
+  expect(find('Starting uses your one demo workout.')).toBeVisible();
+
+  await tap('Start');
+  expect(storedValue(phone, 'allowance').workoutsLeft).toBe(1);
+
+  await wait(3000);
+  expect(storedValue(phone, 'allowance').workoutsLeft).toBe(0);
+});
+
+test('with the demo workout used, Start opens the paywall', async () => {
+  await startOwnWorkout(TWO_BLOCKS, { demo: { workoutsLeft: 0 } });
+  expect(find('You’ve used your demo workout')).toBeVisible();
+});
+
+test('a rep is saved at once, with its block’s stroke', async () => {
+  const phone = await startOwnWorkout(TWO_BLOCKS);
+  await swing(phone, whip());
+  expect(phone.sqlite.query('SELECT stroke FROM swings')).toEqual([{ stroke: 'backhand' }]);
+});
+
+test('a swing in a rest neither counts nor sounds', async () => {
+  const phone = await startOwnWorkout(TWO_BLOCKS);
+  await swing(phone, whips(4));
+  expect([storedCount(phone, 'swings'), phone.sounds.hits().length]).toEqual([2, 2]);
+});
+
+test('locking the phone at rep 7 and coming back finds it paused at 7', async () => {
+  const phone = await startOwnWorkout([repsBlock('forehand', 15)]);
+  await swing(phone, whips(7));
+
+  await comeBackAt(phone, `${TODAY} 10:20`);
+
+  expect(find('Paused 7 of 15')).toBeVisible();
+});
+
+test('after a pause the coach calls what is left of the block', async () => {
+  const phone = await startOwnWorkout([repsBlock('forehand', 15)]);
+  await swing(phone, whips(2));
+  await tap('Pause');
+
+  await startSession('Resume');
+
+  expect(phone.speech.started.at(-1)).toBe('Forehands. Thirteen. Go.');
+});
+
+test('the summary has a line for each block', async () => {
+  const phone = await startOwnWorkout([repsBlock('backhand', 5), timedBlock('volley', 10)]);
+  await swing(phone, whip());
+  await tap('Skip');
+  await swing(phone, inSequence(whips(2), holdStill(6000)));
+
+  expect(find('1 of 5 reps')).toBeVisible();
+  expect(find('2 swings in 10 s')).toBeVisible();
+});
+
+test('a finished workout counts in Stats', async () => {
+  const phone = await startOwnWorkout([repsBlock('forehand', 2)]);
+  await swing(phone, whips(2));
+  await tap('Done');
+  await openTab('Stats');
+  expect(find('Workouts: 1')).toBeVisible();
+});
+
+test('a workout ended early counts only its swings', async () => {
+  const phone = await startOwnWorkout(TWO_BLOCKS);
+  await swing(phone, whips(2));
+  await tap('End');
+  await tap('Done');
+  await openTab('Stats');
+
+  expect(find('Workouts: 0')).toBeVisible();
+  expect(find('Swings: 2')).toBeVisible();
+});
