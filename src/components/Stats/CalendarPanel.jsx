@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { spanCountOf, spanOf } from '../../domain/progress/periods';
 import { useToday } from '../../hooks/useToday';
+import { DAY_LEGEND } from '../DayTile';
 import { Legend } from '../Legend';
 import { Panel } from '../Panel';
-import { CalendarMonth, DAY_COLORS } from './CalendarMonth';
+import { CalendarMonth } from './CalendarMonth';
 import { Pager } from './Pager';
 import { bucketTextOf } from './periodText';
 
@@ -22,7 +23,7 @@ export function CalendarPanel({ firstDate }) {
       >
         {(index) => <CalendarMonth month={monthAt(index)} />}
       </Pager>
-      <Legend entries={DAY_COLORS} />
+      <Legend entries={DAY_LEGEND} />
     </Panel>
   );
 }

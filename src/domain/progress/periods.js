@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import { range } from '../math';
-import { dateOf } from './dates';
+import { addDays, dateOf } from './dates';
 
 const BUCKETS_PER_PAGE = { day: 7, week: 6, month: 6 };
 
@@ -16,6 +16,12 @@ const startOf = (date, unit) =>
 export function spanOf(unit, back, today) {
   const start = startOf(today, unit).subtract(back, unit);
   return { from: dateOf(start), to: dateOf(start.add(1, unit).subtract(1, 'day')) };
+}
+
+export function datesOf({ from, to }) {
+  const dates = [];
+  for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
+  return dates;
 }
 
 /** How many days, weeks or months reach from today back to `firstDate`, both included. */

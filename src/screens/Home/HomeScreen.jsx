@@ -3,6 +3,7 @@ import { GuideSheet } from '../../components/Guide/GuideSheet';
 import { DemoCounters } from '../../components/Home/DemoCounters';
 import { GoalPanel } from '../../components/Home/GoalPanel';
 import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
+import { WeekPanel } from '../../components/Home/WeekPanel';
 import { NoGyroscope } from '../../components/NoGyroscope';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
@@ -66,6 +67,7 @@ export function HomeScreen({ navigation }) {
             {...modeProps('capture', ROUTES.capture)}
           />
         </View>
+        <WeekPanel />
       </ScreenBody>
       {guideProps && <GuideSheet {...guideProps} />}
     </Screen>

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { countOf, formatDate } from '../helpers/format.helper';
+import { styles } from '../styles/dayTile.styles';
+import { colors } from '../theme';
+
+const FILLS = { practised: colors.ballPale, met: colors.ball, doubled: colors.ballRich };
+
+export const DAY_LEGEND = {
+  Practised: FILLS.practised,
+  'Goal met': FILLS.met,
+  'Twice the goal': FILLS.doubled,
+};
+
+function fillOf(day) {
+  if (!day) return colors.ground;
+  if (day.swings >= 2 * day.goal) return FILLS.doubled;
+  return day.goalMet ? FILLS.met : FILLS.practised;
+}
+
+export function dayTextOf(date, day) {
+  const practice = day ? `${countOf(day.swings, 'swing')}, goal ${day.goal}` : 'no practice';
+  return `${formatDate(date)}: ${practice}`;
+}
+
+/** One day, shaded by how much of its goal was done. A day with no practice has no `day`. */
+export function DayTile({ day, isMarked, children }) {
+  return (
+    <View style={[styles.tile, { backgroundColor: fillOf(day) }, isMarked && styles.marked]}>
+      <Text variant="labelMedium">{children}</Text>
+    </View>
+  );
+}

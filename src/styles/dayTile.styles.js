@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { colors, radius, TOUCH_TARGET } from '../theme';
+
+export const styles = StyleSheet.create({
+  tile: {
+    height: TOUCH_TARGET - 4,
+    margin: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+  },
+  marked: { borderWidth: 2, borderColor: colors.charcoal },
+});
