@@ -10,16 +10,11 @@ const LIBRARY_WARNINGS = [
   /WEBGL_lose_context extension not supported/, // expo-gl has released the context already
 ];
 
+// One visit, in order: each step starts where the one before it ended.
 describe('a first visit, in Chromium', () => {
   const logged = [];
   let app;
   const gl = () => app.page.evaluate('window.glProbe');
-
-  async function glAfterClosing() {
-    await app.tap('Back');
-    await app.page.waitForFunction('window.glProbe.resources === 0');
-    return gl();
-  }
 
   before(async () => {
     app = await openPreview(async (page) => {
@@ -29,6 +24,8 @@ describe('a first visit, in Chromium', () => {
         (line) => ['warning', 'error'].includes(line.type()) && logged.push(line.text()),
       );
       await page.addInitScript({ path: 'test/browser/glProbe.js' });
+      // Hermes lacks this, and three's renderer has to start all the same.
+      await page.addInitScript('delete window.FinalizationRegistry');
     });
   });
   after(() => app?.close());
@@ -79,15 +76,19 @@ describe('a first visit, in Chromium', () => {
     assert.equal((await gl()).uploads, uploads);
   });
 
-  test('20 replays leave no more GL resources than one', async () => {
-    const afterOne = await glAfterClosing();
+  test('opening and closing 20 replays leaves no GL resources', async () => {
+    await app.tap('Back');
     await app.openTab('Replays');
-
     for (let opened = 1; opened < 20; opened += 1) {
+      const { uploads } = await gl();
       await app.tap('Padel forehand');
-      await app.page.waitForFunction('window.glProbe.resources > 0');
-      assert.equal((await glAfterClosing()).resources, afterOne.resources);
+      await app.page.waitForFunction(`window.glProbe.uploads > ${uploads}`);
+      await app.tap('Back');
     }
+
+    await app.phone.locator('canvas').waitFor({ state: 'detached' });
+    await app.page.waitForTimeout(2000);
+    assert.equal((await gl()).resources, 0);
   });
 
   test('the app logs no warning of its own', () => {
