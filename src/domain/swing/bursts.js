@@ -13,8 +13,8 @@ const KNOCK_MS = 50;
 // shallow valley is enough after one.
 const VALLEY_MS = 60;
 const VALLEY_SHARE = 0.5;
-const WHIP_RAD_S = 15;
-const WHIP_VALLEY_SHARE = 0.8;
+export const CLEARLY_FAST_RAD_S = 14;
+const FAST_VALLEY_SHARE = 0.8;
 const RISE_FROM_VALLEY = 1.25;
 
 /**
@@ -36,7 +36,7 @@ export function createBurstFinder({ rangeRadS, onMeasure, onEnd }) {
   }
 
   function isInValley(angVel) {
-    const share = burst.peakAngVel >= WHIP_RAD_S ? WHIP_VALLEY_SHARE : VALLEY_SHARE;
+    const share = burst.peakAngVel >= CLEARLY_FAST_RAD_S ? FAST_VALLEY_SHARE : VALLEY_SHARE;
     return angVel < share * burst.peakAngVel;
   }
 

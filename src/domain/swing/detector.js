@@ -72,7 +72,7 @@ export function createSwingDetector({ settings, rangeRadS, hasHits = true, onHit
     /** Decides on whatever is still open or waiting, as no more samples will come for now. */
     settle() {
       bursts.end();
-      strokes.countWaiting();
+      strokes.settle(stroke);
     },
   };
 }

@@ -1,79 +1,104 @@
 import { dot } from '../math';
+import { changesSides } from '../sports';
+import { CLEARLY_FAST_RAD_S } from './bursts';
 
 // Peaks this close are humps of one stroke. Even fast volleys are half a second apart.
 const SAME_STROKE_MS = 400;
 
-// A backswing or a recovery peaks within this time of its stroke.
-const NEIGHBOUR_MS = 1800;
+// A backswing or a recovery peaks within this time of its stroke. A brisk one is closer still.
+export const NEIGHBOUR_MS = 1800;
+const BRISK_NEIGHBOUR_MS = 700;
+const BRISK_RAD_S = 12;
+const RISE_MS = 150;
+
 const STRONGER_RATIO = 1.2;
 const MUCH_STRONGER_RATIO = 1.6;
 
-// Few backswings are this fast, except a hard hitter's: the last stroke shows who is one.
-const CLEARLY_FAST_RAD_S = 12;
+// A hard hitter's backswings are as fast as other people's strokes. The last stroke gives it away.
 const PACE_MEMORY_MS = 6000;
 
 const msBetween = (a, b) => Math.abs(a.peak.tMs - b.peak.tMs);
 
+export const isMuchStronger = (a, b) => a.peakAngVel >= MUCH_STRONGER_RATIO * b.peakAngVel;
+
 /** Whether `burst` is the backswing, the recovery or a lesser hump of `neighbour`. */
 function belongsTo(burst, neighbour, stroke) {
-  const ratio = neighbour.peakAngVel / burst.peakAngVel;
   const apartMs = msBetween(burst, neighbour);
-  if (apartMs < SAME_STROKE_MS) return ratio > 1;
+  if (apartMs < SAME_STROKE_MS) return neighbour.peakAngVel > burst.peakAngVel;
   if (apartMs > NEIGHBOUR_MS) return false;
+  if (isMuchStronger(neighbour, burst)) return true;
 
-  // Volleys and dinks change sides, so turning the other way says nothing about them.
-  const changesSides = stroke === 'volley' || stroke === 'dink';
-  const turnsBack = !changesSides && dot(burst.peak, neighbour.peak) < 0;
-  return ratio >= (turnsBack ? STRONGER_RATIO : MUCH_STRONGER_RATIO);
+  // These may turn the other way because they are strokes on the other side.
+  if (changesSides(stroke) || burst.peakAngVel >= BRISK_RAD_S) return false;
+  return (
+    dot(burst.peak, neighbour.peak) < 0 && neighbour.peakAngVel >= STRONGER_RATIO * burst.peakAngVel
+  );
+}
+
+/** The strokes among `bursts`, in order. Only a stroke can claim a burst, so the strongest go first. */
+function strokesAmong(bursts, stroke) {
+  const strokes = [];
+  for (const burst of [...bursts].sort((a, b) => b.peakAngVel - a.peakAngVel)) {
+    if (!strokes.some((stronger) => belongsTo(burst, stronger, stroke))) strokes.push(burst);
+  }
+  return bursts.filter((burst) => strokes.includes(burst));
 }
 
 /** Decides which bursts are strokes, and reports those in order. */
 export function createStrokeJudge(onStroke) {
-  let recent = [];
   let waiting = [];
   let lastStroke = null;
 
   const followsLastStroke = (burst, withinMs) =>
     lastStroke !== null && msBetween(burst, lastStroke) < withinMs;
 
-  const isAlreadyCounted = (burst) => followsLastStroke(burst, SAME_STROKE_MS);
+  const isAlreadyCounted = (burst) =>
+    followsLastStroke(burst, SAME_STROKE_MS) && !isMuchStronger(burst, lastStroke);
 
-  function isClearlyFast(burst) {
-    const paceAngVel = followsLastStroke(burst, PACE_MEMORY_MS) ? lastStroke.peakAngVel : 0;
-    return burst.peakAngVel >= Math.max(CLEARLY_FAST_RAD_S, paceAngVel / MUCH_STRONGER_RATIO);
+  /** How long after its peak a stronger neighbour may still claim a burst. */
+  function waitMsOf(burst) {
+    if (burst.soundMs !== null) return 0;
+    if (followsLastStroke(burst, PACE_MEMORY_MS) && isMuchStronger(lastStroke, burst)) {
+      return NEIGHBOUR_MS;
+    }
+    if (burst.peakAngVel >= CLEARLY_FAST_RAD_S) return 0;
+    return burst.peakAngVel >= BRISK_RAD_S ? BRISK_NEIGHBOUR_MS : NEIGHBOUR_MS;
   }
 
-  function count(burst) {
+  function report(burst) {
     if (burst.soundMs === null && isAlreadyCounted(burst)) return;
     lastStroke = burst;
     onStroke(burst);
   }
 
-  function countWaiting() {
-    while (waiting.length > 0) count(waiting.shift());
+  /** Counts `burst`, which also decides all that was waiting before it. */
+  function count(burst, stroke) {
+    const others = waiting.filter((other) => other !== burst && !belongsTo(other, burst, stroke));
+    const earlier = others.filter((other) => other.peak.tMs < burst.peak.tMs);
+    waiting = others.slice(earlier.length);
+    [...strokesAmong(earlier, stroke), burst].forEach(report);
   }
 
   function judge(burst, stroke) {
-    waiting = waiting.filter((earlier) => !belongsTo(earlier, burst, stroke));
-    recent = recent.filter((earlier) => msBetween(earlier, burst) <= NEIGHBOUR_MS);
-
-    if (burst.soundMs !== null || isClearlyFast(burst)) {
-      countWaiting();
-      count(burst);
-    } else if (!recent.some((earlier) => belongsTo(burst, earlier, stroke))) {
-      waiting.push(burst);
-    }
-    recent.push(burst);
+    if (waitMsOf(burst) === 0) count(burst, stroke);
+    else if (!lastStroke || !belongsTo(burst, lastStroke, stroke)) waiting.push(burst);
   }
 
-  /** Counts the slow bursts that no stronger neighbour has claimed in time. */
+  /** Counts a burst whose wait is over, unless one that is still undecided may claim it. */
   function advanceTo(tMs, openBurst, stroke) {
-    while (waiting.length > 0 && tMs - waiting[0].peak.tMs >= NEIGHBOUR_MS) {
-      const burst = waiting.shift();
-      const isClaimed = openBurst?.peak && belongsTo(burst, openBurst, stroke);
-      if (!isClaimed) count(burst);
-    }
+    // A burst that has only just begun has yet to show how strong it is.
+    if (waiting.length === 0 || (openBurst && tMs - openBurst.startMs < RISE_MS)) return;
+
+    const undecided = openBurst?.peak ? [...waiting, openBurst] : waiting;
+    const due = waiting.find(
+      (burst) =>
+        tMs - burst.peak.tMs >= waitMsOf(burst) &&
+        !undecided.some((other) => belongsTo(burst, other, stroke)),
+    );
+    if (due) count(due, stroke);
   }
 
-  return { judge, advanceTo, countWaiting, isAlreadyCounted };
+  const settle = (stroke) => strokesAmong(waiting.splice(0), stroke).forEach(report);
+
+  return { judge, advanceTo, settle, isAlreadyCounted };
 }

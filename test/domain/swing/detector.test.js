@@ -58,6 +58,37 @@ describe('counting', () => {
     expect([swings.length, hits.length]).toEqual([1, 1]);
   });
 
+  test.each(['forehand', 'serve'])(
+    'a hard hitter’s first %s does not count its backswing',
+    (shape) => {
+      expect(detectIn(whip(shape, 34)).swings).toMatchObject([{ hit: true }]);
+    },
+  );
+
+  test('a stroke still sounds after a backswing so fast that it counted', () => {
+    expect(detectIn(inSequence(flick(-15, 300), flick(30, 300))).hits).toHaveLength(1);
+  });
+
+  test('a push between whips is not lost to their backswings and recoveries', () => {
+    const strokeAt = (peak) =>
+      inSequence(
+        flick(-0.4 * peak, 700),
+        holdStill(150),
+        flick(peak, 400),
+        holdStill(350),
+        flick(-0.4 * peak, 700),
+      );
+    expect(
+      detectIn(repeated(9, 2300, (index) => strokeAt(index % 2 ? 7 : 24))).swings,
+    ).toHaveLength(9);
+  });
+
+  test('a brisk backhand between stronger forehands counts', () => {
+    expect(
+      detectIn(repeated(5, 1200, (index) => flick(index % 2 ? -13 : 18, 400))).swings,
+    ).toHaveLength(5);
+  });
+
   test('a hard hitter’s fast recovery does not count', () => {
     expect(
       detectIn(inSequence(flick(30, 300), holdStill(400), flick(-14, 400))).swings,
@@ -92,7 +123,7 @@ describe('counting', () => {
   });
 
   test('the count is exact at any rate, with gaps, in either hand and either grip', () => {
-    const peaks = fc.array(fc.double({ min: 8, max: 30, noNaN: true }), {
+    const peaks = fc.array(fc.double({ min: 8, max: 36, noNaN: true }), {
       minLength: 1,
       maxLength: 6,
     });
