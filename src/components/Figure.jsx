@@ -1,4 +1,4 @@
-import { Text } from 'react-native-paper';
+import { Text, useTheme } from 'react-native-paper';
 import { SPEED_LABELS, UNIT_LABELS } from '../constants/labels.constants';
 import { formatSpeedNumber } from '../helpers/format.helper';
 import { useSettings } from '../hooks/useSettings';
@@ -8,6 +8,8 @@ import { Fill } from './Row';
 
 /** A number with its unit, over a label. TalkBack reads the three as one. */
 export function Figure({ label, value, unit, variant = 'displaySmall', centered = false }) {
+  // Android gives a line the height of its last part, which would crop the number.
+  const { lineHeight } = useTheme().fonts[variant];
   return (
     <Fill
       accessible
@@ -16,7 +18,7 @@ export function Figure({ label, value, unit, variant = 'displaySmall', centered 
     >
       <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
         {value}
-        {unit && <Note variant="labelMedium"> {unit}</Note>}
+        {unit && <Note variant="labelMedium" style={{ lineHeight }}>{` ${unit}`}</Note>}
       </Text>
       <Note centered={centered}>{label}</Note>
     </Fill>
