@@ -1,10 +1,11 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider, Portal } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { NoticeBar } from './src/components/NoticeBar';
 import { RootStack } from './src/navigation/RootStack';
 import { CoreProvider } from './src/providers/CoreProvider';
+import { OverlayHost } from './src/providers/OverlayHost';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { Upkeep } from './src/providers/Upkeep';
 import { CrashScreen } from './src/screens/Failure/CrashScreen';
@@ -18,9 +19,9 @@ export default function App({ services }) {
           <CrashBoundary onError={services.crashReports.report} Fallback={CrashScreen}>
             <CoreProvider services={services}>
               <QueryProvider>
-                <Portal.Host>
+                <OverlayHost>
                   <RootStack />
-                </Portal.Host>
+                </OverlayHost>
                 <NoticeBar />
                 <Upkeep />
               </QueryProvider>

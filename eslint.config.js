@@ -73,7 +73,9 @@ module.exports = defineConfig([
       ],
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
+      'import/named': 'error',
       'no-empty': 'error',
       'no-nested-ternary': 'error',
       'prefer-const': 'error',

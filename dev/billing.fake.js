@@ -65,10 +65,10 @@ export function createFakeBilling(clock, startMode = 'new') {
     restore: () => answer(owned),
     onChange: changes.subscribe,
 
-    async purchase(productId) {
+    async purchase(productId, signal) {
       await answer();
       if (mode === 'refusing') throw new BillingError('refused');
-      if (mode === 'cancelled') throw new BillingError('cancelled');
+      if (mode === 'cancelled' || signal?.aborted) throw new BillingError('cancelled');
       if (mode === 'pending') owned = { ...NO_PRO, isPending: true };
       else subscribe(productId, productId === PRODUCT_IDS.yearly && !hasHadTrial);
       return owned;

@@ -4,6 +4,6 @@ import { createServices } from '../src/services';
 import { DevShell } from './panel/DevShell';
 import { createWorkbench } from './workbench';
 
-const bench = createWorkbench(createServices());
+const workbench = createWorkbench(createServices());
 
-registerRootComponent(() => <DevShell bench={bench} />);
+registerRootComponent(() => <DevShell workbench={workbench} />);

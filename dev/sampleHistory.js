@@ -6,6 +6,7 @@ import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { SPORT_IDS, STROKES } from '../src/domain/sports';
 import { ballSpeedOf, headSpeedOf, hitAngVelOf, isClipped } from '../src/domain/swing/speed';
 import { BUILT_IN_WORKOUTS } from '../src/domain/workout/builtInWorkouts';
+import { seededRandom } from './seededRandom';
 
 const SECONDS_PER_SWING = 4;
 const RANGE_RAD_S = 34.9;
@@ -18,15 +19,6 @@ const STROKE_MIX = [
   'serve',
   ...STROKES,
 ];
-
-/** Repeatable numbers from 0 up to 1. */
-export function seededRandom(seed) {
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-}
 
 export function sampleSwing({
   id = 'swing',

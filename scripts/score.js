@@ -58,8 +58,9 @@ function printScores(title, results) {
 reportingMistakes(async () => {
   const [folder] = parseArgs({ allowPositionals: true }).positionals;
   if (!folder) throw new UsageError('Usage: npm run score -- DIR');
-  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory())
+  if (!statSync(folder, { throwIfNoEntry: false })?.isDirectory()) {
     throw new UsageError(`${folder}: there is no such folder`);
+  }
 
   const manifests = readdirSync(folder, { recursive: true })
     .filter((file) => path.basename(file) === 'manifest.json')

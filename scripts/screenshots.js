@@ -16,8 +16,9 @@ async function takeScreenshots(app) {
   await app.tap('Free Hitting');
   await app.tap('Got it');
   await app.see('Swing when you’re ready');
-  for (const motion of ['Rally of 8', 'Backhand', 'Whip', 'Backhand', 'Whip'])
+  for (const motion of ['Rally of 8', 'Backhand', 'Whip', 'Backhand', 'Whip']) {
     await app.swing(motion);
+  }
   await shoot('hitting');
   await app.tap('Stop');
   await app.tap('Done');

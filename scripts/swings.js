@@ -30,8 +30,9 @@ function readOptions() {
   }
 
   const rangeRadS = Number(values.range);
-  if (!(rangeRadS > 0))
+  if (!(rangeRadS > 0)) {
     throw new UsageError(`--range is "${values.range}", but must be in rad/s, such as 34.9`);
+  }
   if (files.length === 0) throw new UsageError(USAGE);
 
   const settings = { sport: oneOf('sport', SPORT_IDS), level: oneOf('level', LEVELS) };

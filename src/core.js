@@ -1,4 +1,5 @@
 import { openDatabase } from './database/connection';
+import { createSaver } from './helpers/saver.helper';
 import { openAllowanceStore } from './stores/allowance.store';
 import { openEntitlementStore } from './stores/entitlement.store';
 import { createNoticeStore } from './stores/notice.store';
@@ -7,21 +8,25 @@ import { openSettingsStore } from './stores/settings.store';
 import { createTimeStore } from './stores/time.store';
 
 /**
- * Opens all that the app runs on, free of React: `{ services, database, stores, fail }`.
- * It rejects if saved data cannot be read, and changes none of it.
+ * Opens all that the app runs on, free of React: `{ services, database, stores, fail, save }`.
+ * It rejects if saved data cannot be read, and replaces none of it.
  */
 export async function openCore(services) {
   const notice = createNoticeStore(services);
   const { fail } = notice.getState();
-  const database = await openDatabase(services.sqlite);
-  const core = { services, database, fail, stores: { notice, time: createTimeStore(services) } };
+  const basics = { services, fail, save: createSaver(fail) };
 
-  const [settings, allowance, entitlement, reminder] = await Promise.all([
-    openSettingsStore(core),
-    openAllowanceStore(core),
-    openEntitlementStore(core),
-    openReminderStore(core),
-  ]);
-  Object.assign(core.stores, { settings, allowance, entitlement, reminder });
-  return core;
+  // Settings come first, as they say whether a failure in the rest may be reported.
+  const settings = await openSettingsStore(basics);
+  const database = await openDatabase(services.sqlite);
+  const stores = {
+    notice,
+    settings,
+    time: createTimeStore(services),
+    allowance: await openAllowanceStore({ ...basics, database }),
+    entitlement: await openEntitlementStore(basics),
+  };
+  const reminder = await openReminderStore({ ...basics, database, stores });
+
+  return { ...basics, database, stores: { ...stores, reminder } };
 }

@@ -16,8 +16,9 @@ export function createFakeReminders(clock) {
 
   function deliverDue() {
     for (; trigger && trigger.nextAt + system.lateMs <= clock.now(); trigger.nextAt += DAY_MS) {
-      if (system.isPermitted)
+      if (system.isPermitted) {
         shown.push(dayjs(trigger.nextAt + system.lateMs).format('YYYY-MM-DD HH:mm'));
+      }
     }
   }
 

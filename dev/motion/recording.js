@@ -32,12 +32,14 @@ function sampleOf({ cells, line }, columns) {
     if (NUMBER.test(cellOf(column))) return Number(cellOf(column));
     throw badLine(line, `${column} is "${cellOf(column)}", but must be a number such as 1.25`);
   };
-  if (cells.slice(columns.length).some(Boolean))
+  if (cells.slice(columns.length).some(Boolean)) {
     throw badLine(line, 'it has more values than the header has columns');
+  }
 
   const [tMs, x, y, z] = TURN_COLUMNS.map(numberOf);
-  if (lengthOf({ x, y, z }) > MAX_RAD_S)
+  if (lengthOf({ x, y, z }) > MAX_RAD_S) {
     throw badLine(line, `it turns at over ${MAX_RAD_S} rad/s. Is the file in degrees?`);
+  }
   if (!GRAVITY_COLUMNS.every(cellOf)) return { tMs, x, y, z };
 
   const [ax, ay, az] = GRAVITY_COLUMNS.map(numberOf);

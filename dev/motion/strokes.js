@@ -97,7 +97,7 @@ function part(start, turns, peakAngVel) {
 }
 
 /** A backswing, the stroke and a recovery. `size` scales its angles. */
-export function fullStroke({ shape = 'forehand', peakAngVel, size = 1, backswingShare = 0.37 }) {
+function fullStroke({ shape = 'forehand', peakAngVel, size = 1, backswingShare = 0.37 }) {
   const sized = (turns) =>
     turns.map(([angle, degrees, ...span]) => [angle, (degrees * size * Math.PI) / 180, ...span]);
   const easyAngVel = peakAngVel * backswingShare;

@@ -11,10 +11,12 @@ export const FRAMES = [
 
 const SPENT_DEMO = { swingsLeft: 0, workoutsLeft: 0, replaysLeft: 0 };
 
-export function DevPanel({ bench, storeMode, onStoreMode, frame, onFrame, restartAfter }) {
+export function DevPanel({ workbench, storeMode, onStoreMode, frame, onFrame, restartAfter }) {
   return (
     <>
-      {bench.sensors && <MotionControls sensors={bench.sensors} restartAfter={restartAfter} />}
+      {workbench.sensors && (
+        <MotionControls sensors={workbench.sensors} restartAfter={restartAfter} />
+      )}
       <DevSection title="Store">
         {STORE_MODES.map((mode) => (
           <DevButton
@@ -26,12 +28,15 @@ export function DevPanel({ bench, storeMode, onStoreMode, frame, onFrame, restar
         ))}
       </DevSection>
       <DevSection title="Data">
-        <DevButton label="Reset the demo" onPress={() => restartAfter(() => bench.setDemo(DEMO))} />
+        <DevButton
+          label="Reset the demo"
+          onPress={() => restartAfter(() => workbench.setDemo(DEMO))}
+        />
         <DevButton
           label="Spend the demo"
-          onPress={() => restartAfter(() => bench.setDemo(SPENT_DEMO))}
+          onPress={() => restartAfter(() => workbench.setDemo(SPENT_DEMO))}
         />
-        <DevButton label="Add sample history" onPress={() => restartAfter(bench.addHistory)} />
+        <DevButton label="Add sample history" onPress={() => restartAfter(workbench.addHistory)} />
       </DevSection>
       {frame && (
         <DevSection title="Phone size">

@@ -8,7 +8,7 @@ import { styles } from './devShell.styles';
 const SIDE_BY_SIDE_DP = 700;
 
 /** The app in a phone's frame with the dev panel beside it, or behind a tab on a small screen. */
-export function DevShell({ bench }) {
+export function DevShell({ workbench }) {
   const isWide = useWindowDimensions().width >= SIDE_BY_SIDE_DP;
   const [frame, setFrame] = useState(FRAMES[0]);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
@@ -17,8 +17,8 @@ export function DevShell({ bench }) {
   const [launch, setLaunch] = useState(0);
 
   useEffect(() => {
-    bench.restoreStore().then(setStoreMode);
-  }, [bench]);
+    workbench.restoreStore().then(setStoreMode);
+  }, [workbench]);
 
   async function restartAfter(change) {
     setIsStopped(true);
@@ -29,18 +29,18 @@ export function DevShell({ bench }) {
 
   function changeStoreMode(mode) {
     setStoreMode(mode);
-    bench.setStoreMode(mode);
+    workbench.setStoreMode(mode);
   }
 
   return (
     <View style={[styles.shell, isWide && styles.desk]}>
       <View testID="phone" style={isWide ? [styles.phone, frame] : styles.shell}>
-        {storeMode && !isStopped && <App key={launch} services={bench.services} />}
+        {storeMode && !isStopped && <App key={launch} services={workbench.services} />}
       </View>
       {(isWide || isPanelOpen) && (
         <ScrollView testID="dev-panel" style={isWide ? styles.panel : styles.overlay}>
           <DevPanel
-            bench={bench}
+            workbench={workbench}
             storeMode={storeMode}
             onStoreMode={changeStoreMode}
             frame={isWide && frame}

@@ -3,14 +3,21 @@ import { parseRecording, RecordingError } from '../../dev/motion/recording';
 
 const MAX_FILE_MB = 100;
 
+// A reader such as `head` closes the pipe when it has enough.
+process.stdout.on('error', (error) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit();
+});
+
 /** A mistake by whoever typed the command. It gets a message and no stack trace. */
 export class UsageError extends Error {}
 
 export function readText(file) {
   const stats = statSync(file, { throwIfNoEntry: false });
   if (!stats?.isFile()) throw new UsageError(`${file}: there is no such file`);
-  if (stats.size > MAX_FILE_MB * 1e6)
+  if (stats.size > MAX_FILE_MB * 1e6) {
     throw new UsageError(`${file}: it is over the limit of ${MAX_FILE_MB} MB`);
+  }
   return new TextDecoder().decode(readFileSync(file));
 }
 

@@ -28,7 +28,7 @@ export async function openHeadlessSession({
     onSwing: (swing) => session.count(swing),
   });
   await session.open();
-  session.expectStroke(stroke);
+  session.pickStroke(stroke);
   session.listen();
   session.log.startPractice();
 

@@ -1,4 +1,4 @@
-import { seededRandom } from '../../dev/sampleHistory';
+import { seededRandom } from '../../dev/seededRandom';
 import { range, sum } from '../../src/domain/math';
 
 export const SAMPLE_RATE_HZ = 44_100;
@@ -48,8 +48,9 @@ export function inRoom(samples, { decayMs, gain }) {
     const delayMs = 8 + random() * 5 * decayMs;
     const offset = Math.round((delayMs * SAMPLE_RATE_HZ) / 1000);
     const level = gain * (2 * random() - 1) * Math.exp(-delayMs / decayMs);
-    for (let index = offset; index < wet.length; index += 1)
+    for (let index = offset; index < wet.length; index += 1) {
       wet[index] += level * samples[index - offset];
+    }
   }
   return wet;
 }

@@ -1,4 +1,4 @@
-import { Button, IconButton, useTheme } from 'react-native-paper';
+import { Button } from 'react-native-paper';
 import { styles } from '../styles/actionButton.styles';
 
 /** Paper's button at a thumb's size. */
@@ -7,15 +7,6 @@ export const ActionButton = ({ style, ...props }) => (
     mode="contained"
     style={[styles.button, style]}
     contentStyle={styles.content}
-    {...props}
-  />
-);
-
-export const IconAction = ({ label, ...props }) => (
-  <IconButton
-    accessibilityLabel={label}
-    iconColor={useTheme().colors.onSurface}
-    style={styles.icon}
     {...props}
   />
 );

@@ -1,4 +1,5 @@
 import { Dialog, Portal, useTheme } from 'react-native-paper';
+import { useCoversScreen } from '../hooks/useCoversScreen';
 import { ActionButton } from './ActionButton';
 import { Note } from './Note';
 
@@ -11,6 +12,7 @@ export function Confirmation({
   onCancel,
 }) {
   const theme = useTheme();
+  useCoversScreen();
 
   return (
     <Portal>

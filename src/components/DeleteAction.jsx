@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { IconAction } from './ActionButton';
 import { Confirmation } from './Confirmation';
+import { IconAction } from './IconAction';
 
 /** A bin that asks before it deletes. */
 export function DeleteAction({ name, message, onDelete }) {

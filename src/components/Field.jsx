@@ -15,7 +15,7 @@ export function Field({ label, error, ...props }) {
         {...props}
       />
       {error && (
-        <HelperText type="error" aria-live="polite">
+        <HelperText type="error" accessibilityLiveRegion="polite">
           {error}
         </HelperText>
       )}

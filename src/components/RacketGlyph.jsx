@@ -1,8 +1,4 @@
-import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { SPORT_LABELS } from '../constants/labels.constants';
-import { styles } from '../styles/racketGlyph.styles';
-import { colors } from '../theme';
 
 const PADEL_HOLES = [
   [24, 10],
@@ -48,20 +44,5 @@ export function RacketGlyph({ sport, size, color, ground }) {
         <Rect x={21.5} y={34} width={5} height={14} rx={2} fill={color} />
       </G>
     </Svg>
-  );
-}
-
-/** The sport's racket on its court's colour. */
-export function SportIcon({ sport }) {
-  const ground = colors.court[sport];
-
-  return (
-    <View
-      role="img"
-      aria-label={SPORT_LABELS[sport]}
-      style={[styles.tile, { backgroundColor: ground }]}
-    >
-      <RacketGlyph sport={sport} size={30} color={colors.white} ground={ground} />
-    </View>
   );
 }

@@ -1,13 +1,19 @@
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Modal, Portal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCoversScreen } from '../hooks/useCoversScreen';
 import { styles } from '../styles/sheet.styles';
-import { IconAction } from './ActionButton';
+import { IconAction } from './IconAction';
 import { Fill, Row } from './Row';
 import { ScreenBody, ScreenFooter } from './Screen';
 
 /** A sheet from the foot of the screen. One that `holdsTyping` does not close on a stray tap. */
 export function Sheet({ title, holdsTyping = false, footer, onDismiss, children }) {
+  useCoversScreen();
+  // The sheet makes room for a keyboard that opens, but cannot tell that one is open already.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   const theme = useTheme();
   const surface = {
     backgroundColor: theme.colors.background,

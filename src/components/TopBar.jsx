@@ -1,7 +1,7 @@
 import { Text } from 'react-native-paper';
 import { useLeave } from '../hooks/useLeave';
 import { styles } from '../styles/topBar.styles';
-import { IconAction } from './ActionButton';
+import { IconAction } from './IconAction';
 import { Row } from './Row';
 
 /** The title of a tab. Its children stand on the right. */

@@ -14,9 +14,9 @@ export const selectVolume = (db, { buckets }) =>
 /** One sport's `{ best, average }` speeds for each bucket, or null where it has no swings. */
 export async function selectSpeedTrend(db, { buckets }, sport) {
   const rows = await db.all(sql`
-    SELECT sum(headSpeedSumMs) / sum(swings) AS averageMs,
-           max(bestHeadSpeedMs) AS bestMs,
-           max(bestHeadSpeedMs) FILTER (WHERE saturated) AS bestSaturatedMs
+    SELECT sum(headSpeedSumMs) / sum(swings) AS averageMps,
+           max(bestHeadSpeedMs) AS bestMps,
+           max(bestHeadSpeedMs) FILTER (WHERE saturated) AS bestSaturatedMps
     FROM json_each(${JSON.stringify(buckets)}) AS bucket
     LEFT JOIN dayStrokes
       ON date BETWEEN bucket.value ->> 'from' AND bucket.value ->> 'to' AND sport = ${sport}
@@ -28,11 +28,11 @@ export async function selectSpeedTrend(db, { buckets }, sport) {
     saturated,
   });
 
-  return rows.map(({ averageMs, bestMs, bestSaturatedMs }) => {
-    if (bestMs === null) return null;
+  return rows.map(({ averageMps, bestMps, bestSaturatedMps }) => {
+    if (bestMps === null) return null;
     return {
-      best: speedsOf(bestMs, bestSaturatedMs === bestMs),
-      average: speedsOf(averageMs, bestSaturatedMs !== null),
+      best: speedsOf(bestMps, bestSaturatedMps === bestMps),
+      average: speedsOf(averageMps, bestSaturatedMps !== null),
     };
   });
 }

@@ -10,7 +10,7 @@ export async function insertReplay(db, replay) {
             ${replay.createdAt}, ${replay.peakIndex}, ${replay.headSpeedMs}, ${replay.ballSpeedMs},
             ${replay.saturated})`);
   await db.run(sql`
-    INSERT INTO replaySamples (replayId, samples) VALUES (${replay.id}, ${replay.samples})`);
+    INSERT INTO replaySamples (replayId, samples) VALUES (${replay.id}, ${replay.blob})`);
 }
 
 export async function selectReplayPage(db, cursor, { starredOnly }) {

@@ -3,18 +3,18 @@ import { UNIT_LABELS } from '../constants/labels.constants';
 
 const PER_METRE_A_SECOND = { kmh: 3.6, mph: 3600 / 1609.344 };
 
-export const inUnits = (speedMs, units) => speedMs * PER_METRE_A_SECOND[units];
+export const inUnits = (speedMps, units) => speedMps * PER_METRE_A_SECOND[units];
 
 /** A saturated speed is a lower bound, so it rounds down. */
-export const wholeSpeedOf = (speedMs, saturated, units) =>
-  saturated ? Math.floor(inUnits(speedMs, units)) : Math.round(inUnits(speedMs, units));
+export const wholeSpeedOf = (speedMps, saturated, units) =>
+  saturated ? Math.floor(inUnits(speedMps, units)) : Math.round(inUnits(speedMps, units));
 
 /** "84" or "≥ 84" */
-export const formatSpeedNumber = (speedMs, saturated, units) =>
-  `${saturated ? '≥ ' : ''}${wholeSpeedOf(speedMs, saturated, units)}`;
+export const formatSpeedNumber = (speedMps, saturated, units) =>
+  `${saturated ? '≥ ' : ''}${wholeSpeedOf(speedMps, saturated, units)}`;
 
-export const formatSpeed = (speedMs, saturated, units) =>
-  `${formatSpeedNumber(speedMs, saturated, units)} ${UNIT_LABELS[units]}`;
+export const formatSpeed = (speedMps, saturated, units) =>
+  `${formatSpeedNumber(speedMps, saturated, units)} ${UNIT_LABELS[units]}`;
 
 const COUNT_FORMAT = new Intl.NumberFormat('en');
 

@@ -1,5 +1,6 @@
 import { useCore } from './useCore';
 import { useOneAtATime } from './useOneAtATime';
+import { useUnmountSignal } from './useUnmountSignal';
 
 const OUTCOME_MESSAGES = {
   pro: 'Pro is on. Enjoy your practice.',
@@ -17,6 +18,7 @@ export function useBilling(onNotPro) {
   const { entitlement, notice } = useCore().stores;
   const { run, isBusy } = useOneAtATime();
   const { show } = notice.getState();
+  const unmounted = useUnmountSignal();
 
   function tell(outcome) {
     const showMessage = outcome === 'pro' ? show : (onNotPro ?? show);
@@ -25,7 +27,8 @@ export function useBilling(onNotPro) {
 
   return {
     isBusy,
-    purchase: (productId) => run(() => entitlement.getState().purchase(productId).then(tell)),
+    purchase: (productId) =>
+      run(() => entitlement.getState().purchase(productId, unmounted).then(tell)),
     restore: () => run(() => entitlement.getState().restore().then(tell)),
   };
 }

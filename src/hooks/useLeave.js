@@ -6,6 +6,6 @@ export function useLeave() {
   const navigation = useNavigation();
 
   return useCallback(() => {
-    if (navigation.isFocused()) navigation.goBack();
+    if (navigation.isFocused()) navigation.pop();
   }, [navigation]);
 }

@@ -3,6 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { loudnessOf, MAX_TAKE_MS, onsetMsOf } from '../domain/sound/onset';
 import { useCore } from './useCore';
 import { useOneAtATime } from './useOneAtATime';
+import { useUnmountSignal } from './useUnmountSignal';
 
 /** One take at a time from the microphone. `problem` is "denied", "silent", "failed" or null. */
 export function useRecorder() {
@@ -11,7 +12,7 @@ export function useRecorder() {
   const [{ take, problem }, setResult] = useState({});
   const loudness = useSharedValue(0);
   const stopper = useRef(null);
-  const isClosed = useRef(false);
+  const unmounted = useUnmountSignal();
   const stop = () => stopper.current.abort();
 
   function recordWhileActive(options) {
@@ -33,7 +34,7 @@ export function useRecorder() {
     const uri = await recordWhileActive({ maxMs: MAX_TAKE_MS, signal, onLevel });
 
     const onsetMs = onsetMsOf(levels);
-    if (onsetMs !== null && !isClosed.current) return { take: { id: ids.next(), uri, onsetMs } };
+    if (onsetMs !== null && !unmounted.aborted) return { take: { id: ids.next(), uri, onsetMs } };
     soundFiles.remove(uri);
     return { problem: 'silent' };
   }
@@ -51,13 +52,7 @@ export function useRecorder() {
       loudness.set(0);
     });
 
-  useEffect(
-    () => () => {
-      isClosed.current = true;
-      stopper.current?.abort();
-    },
-    [],
-  );
+  useEffect(() => () => stopper.current?.abort(), []);
 
   // A take is a temporary file. Keeping it makes a copy.
   useEffect(

@@ -1,6 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
+const SHORT_TOUCH_MS = 500;
 const ACTIVATE = [{ name: 'activate' }];
 
 /**
@@ -9,25 +9,27 @@ const ACTIVATE = [{ name: 'activate' }];
  */
 export function useTouchGuard(session) {
   const isGrip = useRef(false);
+  const touchedAtMs = useRef(0);
 
   return (action) => ({
-    onPressIn({ nativeEvent }) {
-      isGrip.current = nativeEvent.touches?.length > 1 || !session.isStill();
+    // Unlike onPressIn, this comes again for each further finger.
+    onTouchStart({ nativeEvent }) {
+      touchedAtMs.current = nativeEvent.timestamp;
+      isGrip.current = nativeEvent.touches.length > 1 || !session.isStill();
     },
+    // A finger that slides never becomes a long press, however long it stays.
+    onTouchMove({ nativeEvent }) {
+      if (nativeEvent.timestamp - touchedAtMs.current > SHORT_TOUCH_MS) isGrip.current = true;
+    },
+    delayLongPress: SHORT_TOUCH_MS,
     onLongPress() {
       isGrip.current = true;
     },
     onPress() {
       if (!isGrip.current && session.isStill()) action();
+      isGrip.current = false;
     },
     accessibilityActions: ACTIVATE,
     onAccessibilityAction: action,
-  });
-}
-
-/** While `isSwinging`, Back calls `onBack` instead of leaving, and only if the phone is still. */
-export function useBackGuard(session, isSwinging, onBack) {
-  usePreventRemove(isSwinging, () => {
-    if (session.isStill()) onBack();
   });
 }

@@ -38,12 +38,12 @@ export function useWorkoutDraft(start) {
     },
 
     save() {
-      if (result.success)
+      if (result.success) {
         write(
           (db) => saveWorkout(db, result.data),
           () => setStatus('saved'),
         );
-      else setStatus('refused');
+      } else setStatus('refused');
     },
   };
 }

@@ -32,7 +32,8 @@ export function CoreProvider({ services, children }) {
   }, [services, isReady, fontError]);
 
   if (!isReady) return null;
-  if (opening.status === 'failed')
+  if (opening.status === 'failed') {
     return <UnreadableDataScreen onRetry={() => setOpening({ status: 'pending' })} />;
+  }
   return <CoreContext value={opening.core}>{children}</CoreContext>;
 }

@@ -8,7 +8,7 @@ const TRANSITIONS = {
   // Once there is a stroke, it is saved whatever happens.
   following: { windowFull: 'saving', timeUp: 'saving', cancel: 'saving' },
   saving: { saved: 'saved', failed: 'unsaved' },
-  unsaved: { retry: 'saving' },
+  unsaved: { saved: 'saved' },
   neverStill: { start: 'countdown' },
   noStroke: { start: 'countdown' },
   saved: {},

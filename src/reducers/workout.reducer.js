@@ -43,8 +43,9 @@ const startWork = (state, atMs) =>
 
 function endWork(state, atMs) {
   const closed = closeSpans(state, atMs);
-  if (state.index === state.blocks.length - 1)
+  if (state.index === state.blocks.length - 1) {
     return enter(closed, { phase: 'finished', leftMs: Infinity }, atMs);
+  }
 
   const next = { ...closed, index: state.index + 1 };
   const restMs = state.blocks[state.index].restSec * 1000;
@@ -71,7 +72,7 @@ function halt(state, phase, nowMs) {
   return { ...closeSpans(state, nowMs), phase, upNext, deadlineMs: Infinity };
 }
 
-function countRep(state, peakMs) {
+function countRep(state, peakMs, nowMs) {
   const index = blockIndexAt(state, peakMs);
   if (index === null) return state;
 
@@ -82,7 +83,8 @@ function countRep(state, peakMs) {
     index === state.index &&
     type === 'reps' &&
     counted.reps[index] === target;
-  return endsWork ? endWork(counted, peakMs) : counted;
+  // What follows starts now and not at the peak, as the player has yet to hear of it.
+  return endsWork ? endWork(counted, nowMs) : counted;
 }
 
 function apply(state, { type, nowMs, peakMs }) {
@@ -91,7 +93,7 @@ function apply(state, { type, nowMs, peakMs }) {
       if (isRunning(state) || state.phase === 'finished') return state;
       return enter(state, { phase: 'countdown', leftMs: COUNTDOWN_SEC * 1000 }, nowMs);
     case 'swing':
-      return countRep(state, peakMs);
+      return countRep(state, peakMs, nowMs);
     case 'skip':
       return isRunning(state) ? endPhase(state, nowMs) : state;
     case 'pause':

@@ -54,9 +54,10 @@ export function createBilling(play, services) {
   async function getEntitlement() {
     await connect();
     const { purchases } = requireOk(await play.queryPurchases());
-    // Offline, Play answers from a cache that can be empty. A product query shows it is online.
-    if (purchases.length === 0) await getProducts();
-    return entitlementOf(purchases);
+    const entitlement = await entitlementOf(purchases);
+    // Offline, Play answers from a cache that can be empty or stale. A product query then fails.
+    await getProducts();
+    return entitlement;
   }
 
   function onChange(listener) {
@@ -75,13 +76,15 @@ export function createBilling(play, services) {
     }).finally(() => unsubscribe());
   }
 
-  async function purchase(productId) {
+  /** `signal` aborts when the player has left the paywall, so that no sheet follows them. */
+  async function purchase(productId, signal) {
     // The plans are separate products, so Play itself would sell one on top of the other.
     const owned = await getEntitlement();
     if (owned.isPro || owned.isPending) return owned;
 
     const offer = (await getProducts()).find((each) => each.productId === productId);
     if (!offer) throw new BillingError('refused');
+    if (signal?.aborted) throw new BillingError('cancelled');
 
     const outcome = await showPurchaseSheet(offer);
     if (outcome.code === ITEM_ALREADY_OWNED) return getEntitlement();

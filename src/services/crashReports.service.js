@@ -3,7 +3,7 @@ import { addBreadcrumb, captureException, init } from '@sentry/react-native';
 const SCREEN_CATEGORY = 'navigation';
 
 /** Sends nothing until it is switched on, and nothing at all from a build with no DSN. */
-export function createCrashReports({ dsn }) {
+export function createCrashReports({ dsn, version }) {
   let isOn = false;
   let isStarted = false;
 
@@ -11,6 +11,7 @@ export function createCrashReports({ dsn }) {
     isStarted = true;
     init({
       dsn,
+      release: `thwock@${version}`,
       // The native SDK would store what it cannot send, and add an id for the install.
       enableNative: false,
       enableNativeNagger: false,

@@ -18,11 +18,14 @@ import { createSpeech } from './speech.service';
 import { createSqlite } from './sqlite.service';
 import { createTimePicker } from './timePicker.service';
 
-/** All that the app asks of the phone. docs/architecture.md lists what each one does. */
+/** All that the app asks of the phone. */
 export function createServices() {
   const clock = createClock();
   const storage = AsyncStorage;
-  const crashReports = createCrashReports({ dsn: Constants.expoConfig?.extra?.sentryDsn });
+  const crashReports = createCrashReports({
+    dsn: Constants.expoConfig?.extra?.sentryDsn,
+    version: Constants.expoConfig?.version,
+  });
   const { report } = crashReports;
 
   return {

@@ -12,6 +12,7 @@ function whenLoaded(player) {
       else if (status.isLoaded) resolve();
     });
   });
+  // A slow file is no reason to hold up a session: it plays once it is ready.
   return orAfter(loaded, LOAD_PATIENCE_MS).finally(() => subscription.remove());
 }
 
@@ -34,7 +35,12 @@ function createPool(report) {
     }
     slot.clipId = clip.id;
     slot.player.volume = clip.volume ?? 1;
-    await whenLoaded(slot.player);
+    try {
+      await whenLoaded(slot.player);
+    } catch (error) {
+      slot.clipId = null;
+      throw error;
+    }
   }
 
   return {

@@ -2,20 +2,24 @@ import { SPORT_LABELS } from '../constants/labels.constants';
 import { COUNTDOWN_SEC } from '../constants/session.constants';
 import { insertReplay } from '../database/replays.sql';
 import { WINDOW_MS, windowAround } from '../domain/replay/window';
+import { isMuchStronger } from '../domain/swing/strokes';
 import { captureReducer } from '../reducers/capture.reducer';
 import { startCountdown } from './countdown';
 import { watchForStillPose } from './stillPose';
 import { createSwingSession } from './swingSession';
 
-const PATIENCE_MS = 15_000;
+export const PATIENCE_SEC = 15;
+
+// A silent stroke may be a backswing that is held at the top, so its stroke gets this long to come.
+const HELD_BACKSWING_MS = 3000;
 
 /** Shot Analysis: records one stroke, and saves it as a replay and as a swing. */
 export function createCaptureSession(core) {
   const { services } = core;
   const session = createSwingSession(core, {
     kind: 'analysis',
-    state: { phase: 'loading', stroke: 'forehand', secondsLeft: COUNTDOWN_SEC },
-    strokeAt: (ms) => (phase() === 'ready' && ms >= take.readyMs ? live.getState().stroke : null),
+    state: { phase: 'loading', secondsLeft: COUNTDOWN_SEC },
+    strokeAt: (ms) => (isOpenToStrokes() && ms >= take.readyMs ? live.getState().stroke : null),
     onSwing,
     onSample,
     onBackground: cancel,
@@ -26,14 +30,23 @@ export function createCaptureSession(core) {
   let take = null;
   let cleanUps = [];
 
+  const isOpenToStrokes = () => phase() === 'ready' || (phase() === 'following' && !take.swing.hit);
+
   function onSample(sample) {
     if (phase() !== 'ready' && phase() !== 'following') return;
     take.samples.push(sample);
-    if (take.window && sample.tMs >= take.window.toMs) dispatch('windowFull');
+    if (take.swing && sample.tMs >= take.untilMs) dispatch('windowFull');
   }
 
   function onSwing(swing) {
-    take = { ...take, swing, window: windowAround(take.samples, swing.peakMs) };
+    if (take.swing && !swing.hit && !isMuchStronger(swing, take.swing)) return;
+    const window = windowAround(take.samples, swing.peakMs);
+    take = {
+      ...take,
+      swing,
+      window,
+      untilMs: swing.hit ? window.toMs : swing.peakMs + HELD_BACKSWING_MS,
+    };
     dispatch('stroke');
   }
 
@@ -62,7 +75,10 @@ export function createCaptureSession(core) {
       hand: settings.hand,
       createdAt: swing.at,
     };
-    return session.count(swing, (db) => insertReplay(db, replay));
+    return session.count(swing, {
+      write: (db) => insertReplay(db, replay),
+      onSaved: () => dispatch('saved'),
+    });
   }
 
   const onEntering = {
@@ -75,19 +91,19 @@ export function createCaptureSession(core) {
     },
     steadying() {
       cleanUps.push(watchForStillPose(services, session, onStill));
-      timeOutAfter(PATIENCE_MS);
+      timeOutAfter(PATIENCE_SEC * 1000);
     },
     ready() {
       session.voice.say({ text: 'Ready', kind: 'call', tone: 'go' });
       session.log.startPractice();
-      timeOutAfter(PATIENCE_MS);
+      timeOutAfter(PATIENCE_SEC * 1000);
     },
-    following: () => timeOutAfter(WINDOW_MS),
+    // Samples end this phase. The timer is for a sensor that stalls.
+    following: () => timeOutAfter(HELD_BACKSWING_MS + WINDOW_MS),
     async saving() {
       session.stopListening();
-      const isRetry = live.getState().swings.length > 0;
-      const isSaved = await (isRetry ? session.log.flush() : countTake());
-      dispatch(isSaved ? 'saved' : 'failed');
+      await countTake();
+      if (phase() !== 'saved') dispatch('failed');
     },
     saved: () => session.spendDemo('replaysLeft'),
   };
@@ -115,21 +131,14 @@ export function createCaptureSession(core) {
     replayId,
     cancel,
     start: () => dispatch('start'),
-    retry: () => dispatch('retry'),
 
     async open() {
       await session.open();
       dispatch('loaded');
     },
 
-    pickStroke(stroke) {
-      live.setState({ stroke });
-      session.expectStroke(stroke);
-    },
-
     close() {
       cancel();
-      dispatch('retry');
       return session.close();
     },
   };

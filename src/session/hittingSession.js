@@ -13,7 +13,7 @@ const DEMO_OVER = { text: 'That was your last demo swing.', kind: 'call', tone: 
 export function createHittingSession(core, kind) {
   const session = createSwingSession(core, {
     kind,
-    state: { phase: 'loading', stroke: 'forehand', secondsLeft: COUNTDOWN_SEC },
+    state: { phase: 'loading', secondsLeft: COUNTDOWN_SEC },
     strokeAt: (ms) => picks.findLast((pick) => pick.fromMs <= ms)?.stroke ?? null,
     onSwing,
     onBackground: pause,
@@ -87,8 +87,7 @@ export function createHittingSession(core, kind) {
     },
 
     pickStroke(stroke) {
-      live.setState({ stroke });
-      session.expectStroke(stroke);
+      session.pickStroke(stroke);
       if (isIn('swinging')) countFromNow();
     },
 

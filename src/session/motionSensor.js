@@ -52,7 +52,6 @@ export function createMotionSensor({ gyroscope, clock }, { onSample, onHealth })
     stop() {
       unsubscribe();
       clearInterval(healthTimer);
-      lastArrivalMs = -Infinity;
       onHealth('ok');
     },
 

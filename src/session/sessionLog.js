@@ -5,20 +5,29 @@ import { insertSwing } from '../database/swings.sql';
 import { createQueue } from '../helpers/async.helper';
 import { currentSettings } from '../stores/current';
 
-/**
- * Saves one session as it goes. Writes that fail stay in line and are tried again with the next
- * one, so a passing fault loses nothing.
- */
+/** Saves one session as it goes. Writes that fail stay in line, so a passing fault loses nothing. */
 export function createSessionLog(core, { kind, workout, onGoalMet }) {
-  const { services, database, fail } = core;
-  const { clock, ids } = services;
-  const session = { id: ids.next(), kind, workout, startedAt: null };
-  const sessionId = session.id;
+  const { clock, ids } = core.services;
+  const sessionId = ids.next();
+  const session = { id: sessionId, kind, workout, startedAt: null };
   const inOrder = createQueue();
+  // Each is `{ write(db), onSaved?(result) }`.
   const unsaved = [];
   let lastDate = null;
   let practiceSinceMs = null;
   let practiceMs = 0;
+
+  const writeUnsaved = () =>
+    inOrder(async () => {
+      if (unsaved.length === 0) return;
+      const results = [];
+      await core.database.write(async (db) => {
+        for (const { write } of unsaved) results.push(await write(db));
+      });
+      unsaved.splice(0, results.length).forEach(({ onSaved }, index) => onSaved?.(results[index]));
+    });
+
+  const flush = () => core.save(writeUnsaved, FAILURES.swings);
 
   function readStopwatch() {
     if (practiceSinceMs === null) return;
@@ -26,29 +35,10 @@ export function createSessionLog(core, { kind, workout, onGoalMet }) {
     practiceSinceMs = clock.steadyMs();
   }
 
-  /** Resolves to whether all is saved. */
-  const flush = () =>
-    inOrder(async () => {
-      const writes = [...unsaved];
-      if (writes.length === 0) return true;
-      const outcome = { metGoal: false };
-      try {
-        await database.write(async (db) => {
-          for (const write of writes) await write(db, outcome);
-        });
-      } catch (error) {
-        fail(FAILURES.swings, error);
-        return false;
-      }
-      unsaved.splice(0, writes.length);
-      if (outcome.metGoal) onGoalMet();
-      return true;
-    });
-
   function queuePractice() {
     const practice = { sessionId, date: lastDate, seconds: practiceMs / 1000 };
     practiceMs = 0;
-    unsaved.push((db) => addPractice(db, practice));
+    unsaved.push({ write: (db) => addPractice(db, practice) });
   }
 
   return {
@@ -65,26 +55,31 @@ export function createSessionLog(core, { kind, workout, onGoalMet }) {
       if (lastDate === null) return;
       const at = clock.now();
       queuePractice();
-      unsaved.push((db) => endSession(db, { sessionId, at }));
+      unsaved.push({ write: (db) => endSession(db, { sessionId, at }) });
       flush();
     },
 
-    /** `alongside` is a further write that stands or falls with the swing. */
+    /** `alongside` is a further `{ write, onSaved }` that stands or falls with the swing. */
     addSwing(swing, alongside) {
       const goal = currentSettings(core).goalSwings;
       lastDate = swing.date;
-      unsaved.push(async (db, outcome) => {
-        await insertSwing(db, { session, swing, goal });
-        await alongside?.(db);
-        outcome.metGoal ||= (await selectDaySwings(db, swing.date)) === goal;
+      unsaved.push({
+        async write(db) {
+          await insertSwing(db, { session, swing, goal });
+          return selectDaySwings(db, swing.date);
+        },
+        onSaved(swingsToday) {
+          if (swingsToday === goal) onGoalMet();
+        },
       });
+      if (alongside) unsaved.push(alongside);
       readStopwatch();
       queuePractice();
       return flush();
     },
 
     finishWorkout() {
-      unsaved.push((db) => markWorkoutFinished(db, { sessionId, date: lastDate }));
+      unsaved.push({ write: (db) => markWorkoutFinished(db, { sessionId, date: lastDate }) });
       flush();
     },
   };

@@ -18,6 +18,7 @@ export function createSoundboard({ services, database, fail }, settings) {
     } catch (error) {
       if (sound.builtIn) return fail(FAILURES.sounds, error);
       // The player's own file is damaged, so the sport's sound takes its place.
+      services.crashReports.report(error);
       choices = choices.filter((choice) => choice !== sound);
       next = soundOfSport(settings.sport);
       await loadNext(playingClips);

@@ -2,6 +2,7 @@ import { FAILURES } from '../constants/failures.constants';
 import { selectRecords } from '../database/swings.sql';
 import { dateOf } from '../domain/progress/dates';
 import { createSwingDetector } from '../domain/swing/detector';
+import { hasHits } from '../domain/swing/summary';
 import { currentAccess, currentSettings } from '../stores/current';
 import { createLiveStore } from '../stores/live.store';
 import { createMotionSensor } from './motionSensor';
@@ -10,6 +11,7 @@ import { createSoundboard } from './soundboard';
 import { createVoice } from './voice';
 
 const STILL_FOR_TOUCH_MS = 300;
+const FOLLOW_THROUGH_MS = 2000;
 
 /**
  * The one path that a swing takes: gyroscope, detector, sound, live store, database.
@@ -23,6 +25,7 @@ const STILL_FOR_TOUCH_MS = 300;
  *   onBackground()     the phone was locked, or another app came up
  *
  * Settings and access are fixed at the start, so a session outlasts the demo or a lapse of Pro.
+ * Only the day's goal, and Pro that arrives late, are read again.
  */
 export function createSwingSession(core, mode) {
   const { services, database, stores, fail } = core;
@@ -38,13 +41,20 @@ export function createSwingSession(core, mode) {
   const detector = createSwingDetector({
     settings,
     rangeRadS: gyroscope.rangeRadS(),
-    hasHits: mode.kind !== 'rally',
+    hasHits: hasHits(mode.kind),
     onHit,
     onSwing,
   });
   let isOpen = false;
   let isListening = false;
   let stopWatchingApp = null;
+  let movesUntilMs = -Infinity;
+
+  /** A gripping hand touches the screen all the time, so controls act only on a still phone. */
+  function isStill() {
+    if (!isListening) return clock.steadyMs() >= movesUntilMs;
+    return sensor.isSilent() || sensor.stillForMs() >= STILL_FOR_TOUCH_MS;
+  }
 
   function onSample(sample) {
     detector.push(sample);
@@ -90,6 +100,8 @@ export function createSwingSession(core, mode) {
 
   function stopListening() {
     if (!isListening) return;
+    // A session can end by itself in the middle of a stroke.
+    movesUntilMs = clock.steadyMs() + (isStill() ? 0 : FOLLOW_THROUGH_MS);
     isListening = false;
     detector.settle();
     sensor.stop();
@@ -105,7 +117,7 @@ export function createSwingSession(core, mode) {
     stopListening,
     showsSpeeds: mode.kind === 'rally' ? access.rallySpeeds : access.speeds,
     playTone: soundboard.playTone,
-    expectStroke: detector.expect,
+    isStill,
     settle: detector.settle,
     stillForMs: sensor.stillForMs,
 
@@ -131,7 +143,12 @@ export function createSwingSession(core, mode) {
       sensor.start();
     },
 
-    /** Resolves to whether the swing was saved. */
+    pickStroke(stroke) {
+      detector.expect(stroke);
+      live.setState({ stroke });
+    },
+
+    /** Resolves after the first try at saving the swing. */
     count(swing, alongside) {
       live.getState().addSwing(swing);
       return log.addSwing(swing, alongside);
@@ -143,9 +160,6 @@ export function createSwingSession(core, mode) {
       stores.allowance.getState().spend(counter);
       return stores.allowance.getState().allowance[counter] === 0;
     },
-
-    /** A gripping hand touches the screen all the time, so controls act only on a still phone. */
-    isStill: () => sensor.isSilent() || sensor.stillForMs() >= STILL_FOR_TOUCH_MS,
 
     close() {
       isOpen = false;

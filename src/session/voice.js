@@ -12,6 +12,7 @@ export function createVoice({ speech, clock, crashReports }, playTone) {
   let speaking = null;
   let waiting = null;
   let timer = null;
+  let missed = null;
 
   function playToneOf(cue) {
     if (cue.tone) playTone(cue.tone);
@@ -59,6 +60,7 @@ export function createVoice({ speech, clock, crashReports }, playTone) {
   function say(newCue) {
     const cue = { ...newCue, askedMs: clock.steadyMs() };
     if (!isEngineAnswering) {
+      missed = cue;
       playToneOf(cue);
     } else if (speaking?.kind !== 'call') {
       if (speaking) speech.stop();
@@ -75,6 +77,7 @@ export function createVoice({ speech, clock, crashReports }, playTone) {
     warmUp() {
       speech.isAvailable().then((isAvailable) => {
         isEngineAnswering = isAvailable;
+        if (isAvailable && missed?.kind === 'call') say(missed);
       }, crashReports.report);
     },
 
@@ -82,6 +85,7 @@ export function createVoice({ speech, clock, crashReports }, playTone) {
       clearTimeout(timer);
       speaking = null;
       waiting = null;
+      missed = null;
       speech.stop();
     },
   };

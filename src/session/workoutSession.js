@@ -1,4 +1,5 @@
-import { blockIndexAt, countsAsFinished, isRunning } from '../domain/workout/progress';
+import { NEIGHBOUR_MS } from '../domain/swing/strokes';
+import { blockIndexAt, countsAsFinished } from '../domain/workout/progress';
 import { initialWorkoutState, workoutReducer } from '../reducers/workout.reducer';
 import { cueBetween, ticksBetween } from './coach';
 import { createSwingSession } from './swingSession';
@@ -7,22 +8,24 @@ const TICK_MS = 100;
 
 /** Runs a workout: feeds swings and time to its reducer, and acts on what changes. */
 export function createWorkoutSession(core, workout) {
+  const { clock } = core.services;
   const session = createSwingSession(core, {
     kind: 'workout',
     workout,
-    state: { player: initialWorkoutState(workout.blocks) },
+    state: { run: initialWorkoutState(workout.blocks) },
     strokeAt,
     onSwing,
     onBackground: () => halt('pause'),
   });
   const { live, voice, log } = session;
-  const stateAfter = (action) =>
-    workoutReducer(live.getState().player, { ...action, nowMs: core.services.clock.steadyMs() });
+  const runAfter = (action) =>
+    workoutReducer(live.getState().run, { ...action, nowMs: clock.steadyMs() });
   let ticker = null;
+  let lastStrokeTimer = null;
 
   function strokeAt(ms) {
     // A deadline may have passed since the last tick.
-    const index = blockIndexAt(stateAfter({ type: 'tick' }), ms);
+    const index = blockIndexAt(runAfter({ type: 'tick' }), ms);
     return index === null ? null : workout.blocks[index].stroke;
   }
 
@@ -32,31 +35,38 @@ export function createWorkoutSession(core, workout) {
   }
 
   function dispatch(action) {
-    const before = live.getState().player;
-    const after = stateAfter(action);
+    const before = live.getState().run;
+    const after = runAfter(action);
     if (after === before) return;
-    live.setState({ player: after });
+    live.setState({ run: after });
 
     const cue = cueBetween(before, after);
     if (cue) voice.say(cue);
     if (ticksBetween(before, after)) session.playTone('tick');
 
-    session.expectStroke(workout.blocks[after.index].stroke);
+    if (after.phase === 'work') session.pickStroke(workout.blocks[after.index].stroke);
     const isFirstGo = before.spans.length === 0 && after.spans.length > 0;
     if (isFirstGo) session.spendDemo('workoutsLeft');
     if (after.phase === 'work' || after.phase === 'rest') log.startPractice();
     if (countsAsFinished(after) && !countsAsFinished(before)) log.finishWorkout();
-    if (isRunning(after)) run();
-    else standDown();
+    if (after.phase === 'finished' && before.phase !== 'finished') finish();
   }
 
-  function run() {
+  function start() {
+    dispatch({ type: 'start' });
     session.listen();
     ticker ??= setInterval(() => dispatch({ type: 'tick' }), TICK_MS);
   }
 
+  // A slow burst from just before the end has yet to show whether it was a stroke or a backswing.
+  function finish() {
+    log.stopPractice();
+    lastStrokeTimer = setTimeout(standDown, NEIGHBOUR_MS);
+  }
+
   function standDown() {
     session.stopListening();
+    clearTimeout(lastStrokeTimer);
     clearInterval(ticker);
     ticker = null;
   }
@@ -66,19 +76,21 @@ export function createWorkoutSession(core, workout) {
     session.settle();
     voice.hush();
     dispatch({ type });
+    standDown();
   }
 
   return {
     ...session,
-    start: () => dispatch({ type: 'start' }),
+    start,
     skip: () => dispatch({ type: 'skip' }),
     pause: () => halt('pause'),
     end: () => halt('end'),
 
     async open() {
       const canStart = await session.open();
-      if (live.getState().player.phase === 'ready')
-        dispatch({ type: canStart ? 'start' : 'pause' });
+      if (live.getState().run.phase !== 'ready') return;
+      if (canStart) start();
+      else halt('pause');
     },
 
     close() {

@@ -4,24 +4,25 @@ import { selectDemoUse } from '../database/sessions.sql';
 import { allowanceAfter, allowanceSchema, spendOne } from '../domain/access/allowance';
 import { createSavedObject } from '../helpers/savedObject.helper';
 
-export async function openAllowanceStore({ services, database, fail }) {
+export async function openAllowanceStore({ services, database, save }) {
   const saved = createSavedObject(services, 'allowance', allowanceSchema);
-  const save = (value) => saved.save(value).catch((error) => fail(FAILURES.allowance, error));
+  const stored = await saved.load();
+  const write = () => saved.save(store.getState().allowance);
 
-  let allowance = await saved.load();
-  if (!allowance) {
-    // Android's key-value store wipes itself when its file is corrupt, so a missing allowance does
-    // not prove a fresh install.
-    allowance = allowanceAfter(await database.read(selectDemoUse), services.clock.now());
-    save(allowance);
-  }
+  // Android's key-value store wipes itself when its file is corrupt, so a missing allowance does
+  // not prove a fresh install.
+  const allowance =
+    stored ?? allowanceAfter(await database.read(selectDemoUse), services.clock.now());
 
-  return createStore((set, get) => ({
+  const store = createStore((set, get) => ({
     allowance,
 
-    async spend(counter) {
+    spend(counter) {
       set({ allowance: spendOne(get().allowance, counter) });
-      await save(get().allowance);
+      return save(write, FAILURES.allowance);
     },
   }));
+
+  if (!stored) save(write, FAILURES.allowance);
+  return store;
 }

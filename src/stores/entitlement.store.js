@@ -6,7 +6,7 @@ import { createSavedObject } from '../helpers/savedObject.helper';
 
 export const STORE_PATIENCE_MS = 10_000;
 
-export async function openEntitlementStore({ services, fail }) {
+export async function openEntitlementStore({ services, save }) {
   const { billing, clock, crashReports } = services;
   const saved = createSavedObject(services, 'entitlement', entitlementSchema);
   const entitlement = (await saved.load()) ?? entitlementSchema.parse({});
@@ -23,11 +23,14 @@ export async function openEntitlementStore({ services, fail }) {
   }
 
   return createStore((set, get) => {
+    const write = () => saved.save(get().entitlement);
+    let checksUnderWay = 0;
+
     function accept(answer, number) {
       if (number > lastAnswered) {
         lastAnswered = number;
         set({ entitlement: { ...answer, lastCheckedAt: clock.now() } });
-        saved.save(get().entitlement).catch((error) => fail(FAILURES.entitlement, error));
+        save(write, FAILURES.entitlement);
       }
       if (answer.isPro) return 'pro';
       return answer.isPending ? 'pending' : 'none';
@@ -45,16 +48,18 @@ export async function openEntitlementStore({ services, fail }) {
       isChecking: true,
 
       async check() {
+        checksUnderWay += 1;
         set({ isChecking: true });
         await ask(billing.getEntitlement);
-        set({ isChecking: false });
+        checksUnderWay -= 1;
+        set({ isChecking: checksUnderWay > 0 });
       },
 
       // These resolve to "pro", "pending", "none", or the reason of a BillingError.
       restore: () => ask(billing.restore),
-      purchase: (productId) =>
+      purchase: (productId, signal) =>
         billing
-          .purchase(productId)
+          .purchase(productId, signal)
           .then((answer) => accept(answer, nextNumber()), outcomeOfFailure),
     };
   });

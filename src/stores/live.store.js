@@ -4,6 +4,7 @@ import { fasterOf } from '../domain/swing/summary';
 /** What a running session shows. It changes for a swing or a second, and never for a sample. */
 export const createLiveStore = (modeState) =>
   createStore((set) => ({
+    stroke: 'forehand',
     swings: [],
     best: null,
     recordToBeat: null,

@@ -3,16 +3,22 @@ import { FAILURES } from '../constants/failures.constants';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import { createSavedObject } from '../helpers/savedObject.helper';
 
-export async function openSettingsStore({ services, fail }) {
+export async function openSettingsStore({ services, save }) {
   const saved = createSavedObject(services, 'settings', settingsSchema);
   const settings = (await saved.load()) ?? DEFAULT_SETTINGS;
+  services.crashReports.setEnabled(settings.crashReports);
 
-  return createStore((set, get) => ({
-    settings,
+  return createStore((set, get) => {
+    const write = () => saved.save(get().settings);
 
-    async change(changes) {
-      set({ settings: { ...get().settings, ...changes } });
-      await saved.save(get().settings).catch((error) => fail(FAILURES.settings, error));
-    },
-  }));
+    return {
+      settings,
+
+      change(changes) {
+        set({ settings: { ...get().settings, ...changes } });
+        services.crashReports.setEnabled(get().settings.crashReports);
+        return save(write, FAILURES.settings);
+      },
+    };
+  });
 }

@@ -4,5 +4,4 @@ import { radius, space, TOUCH_TARGET } from '../theme';
 export const styles = StyleSheet.create({
   button: { borderRadius: radius.pill },
   content: { minHeight: TOUCH_TARGET + space.xs },
-  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.pill, margin: 0 },
 });

@@ -4,6 +4,4 @@ import { radius, space } from '../theme';
 export const styles = StyleSheet.create({
   panel: { borderRadius: radius.lg, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.md },
-  group: { gap: space.sm },
-  groupTitle: { marginTop: space.xs, marginLeft: space.xs },
 });

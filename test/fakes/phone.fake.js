@@ -37,8 +37,7 @@ export function createPhone({
   const microphone = createFakeMicrophone();
   const storage = createFakeStorage(disk);
   const seen = {
-    errors: [],
-    screens: [],
+    reported: [],
     links: [],
     vibrations: 0,
     isAwake: false,
@@ -55,9 +54,10 @@ export function createPhone({
     crashReports: {
       isAvailable: true,
       setEnabled: (isEnabled) => (seen.sendsReports = isEnabled),
-      noteScreen: (name) => seen.screens.push(name),
+      noteScreen() {},
       report(error) {
-        seen.errors.push(error);
+        console.warn(error);
+        if (seen.sendsReports) seen.reported.push(error.message);
       },
     },
     gyroscope: sensors.gyroscope,

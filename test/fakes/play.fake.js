@@ -52,8 +52,9 @@ export function createFakePlay(clock) {
         play.soldOffers.push(offerToken);
         play.own();
       }
-      if (launch === 0)
+      if (launch === 0) {
         setImmediate(() => updates.emit({ code: sheet, purchases: play.purchases }));
+      }
       return { code: launch };
     },
 

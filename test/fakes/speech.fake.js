@@ -1,7 +1,8 @@
+const LATE_ENGINE_MS = 3500;
 const START_MS = 50;
 const MS_PER_LETTER = 65;
 
-/** Android's speech engine: utterances queue and take time. It can be "missing" or "silent". */
+/** Speech that queues and takes time. It can be "missing", "silent" or "late". */
 export function createFakeSpeech() {
   const engine = { state: 'working' };
   const started = [];
@@ -27,7 +28,13 @@ export function createFakeSpeech() {
     engine,
     started,
     cut,
-    isAvailable: async () => engine.state !== 'missing',
+    async isAvailable() {
+      if (engine.state === 'late') {
+        await new Promise((resolve) => setTimeout(resolve, LATE_ENGINE_MS));
+        engine.state = 'working';
+      }
+      return engine.state !== 'missing';
+    },
 
     speak(text, callbacks) {
       if (engine.state === 'missing') setTimeout(callbacks.onError);

@@ -31,11 +31,13 @@ test('Back on a still phone leads to the summary', async () => {
 });
 
 test.each([
-  ['several fingers', 'pressIn', { nativeEvent: { touches: [{}, {}] } }],
-  ['a resting finger', 'longPress', {}],
-])('a touch by %s does nothing', async (_, eventName, event) => {
+  ['is joined by a second finger', 'touchStart', { touches: [{}, {}], timestamp: 20 }],
+  ['rests', 'longPress', {}],
+  ['slides about', 'touchMove', { timestamp: 900 }],
+])('a touch that %s does nothing', async (_, eventName, nativeEvent) => {
   await startFreeHitting();
-  fireEvent(find('Stop'), eventName, event);
+  fireEvent(find('Stop'), 'touchStart', { nativeEvent: { touches: [{}], timestamp: 0 } });
+  fireEvent(find('Stop'), eventName, { nativeEvent });
   await tap('Stop');
   expect(isStopped()).toBe(false);
 });
@@ -48,6 +50,24 @@ test('controls work when the sensor has gone silent in mid-swing', async () => {
   await tap('Stop');
 
   expect(isStopped()).toBe(true);
+});
+
+test('a summary that appears in mid-stroke is safe from the gripping hand', async () => {
+  const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
+  phone.sensors.play(flick(20, 400));
+  await wait(500);
+
+  await tap('Done');
+  await pressBack();
+
+  expect(find('Swings: 1')).toBeVisible();
+});
+
+test('Back on the summary goes Home', async () => {
+  await startFreeHitting();
+  await pressBack();
+  await pressBack();
+  expect(find('Shot Analysis')).toBeVisible();
 });
 
 test('TalkBack can stop a session while the phone moves', async () => {

@@ -22,7 +22,8 @@ test.each([
     for (const name of taps) await tap(name);
 
     await lockPhone(phone);
-    expect([phone.sensors.listenerCount(), phone.seen.isAwake]).toEqual([0, false]);
+    expect(phone.sensors.listenerCount()).toBe(0);
+    expect(phone.seen.isAwake).toBe(false);
 
     await unlockPhone(phone);
     expect(find(expected)).toBeVisible();

@@ -66,7 +66,8 @@ test('the recorder makes one take and keeps one sound', async () => {
   await doubleTap('Record');
   await wait(MAX_TAKE_MS);
   await doubleTap('Keep');
-  expect([storedCount(phone, 'sounds'), phone.microphone.files.size]).toEqual([1, 1]);
+  expect(storedCount(phone, 'sounds')).toBe(1);
+  expect(phone.microphone.files.size).toBe(1);
 });
 
 test('the paywall buys once', async () => {

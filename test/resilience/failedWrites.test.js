@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { holdStill, inSequence, repeated } from '../../dev/motion/motion';
 import { flick } from '../../dev/motion/strokes';
 import { DEMO } from '../../src/domain/access/allowance';
-import { closeApp, launchApp, openApp } from '../support/app';
+import { closeApp, launchApp, restartApp, wait } from '../support/app';
 import {
+  fillDisk,
   openTab,
   practise,
   recordReplay,
@@ -15,6 +16,7 @@ import {
   tap,
   whips,
 } from '../support/player';
+import { expectWarnings } from '../support/warnings';
 import { openOwnWorkout, repsBlock } from '../support/workouts';
 
 const launch = (options) => () => launchApp({ demo: DEMO, ...options });
@@ -22,12 +24,14 @@ const launch = (options) => () => launchApp({ demo: DEMO, ...options });
 const ACTIVITIES = [
   {
     name: 'a session',
+    left: { swingsLeft: 8 },
     swings: 2,
     prepare: launch(),
     perform: (phone) => practise(phone, whips(2), 'Free Hitting'),
   },
   {
     name: 'a workout',
+    left: { workoutsLeft: 0 },
     swings: 2,
     prepare: () => openOwnWorkout([repsBlock('forehand', 2)], { demo: DEMO }),
     async perform(phone) {
@@ -41,6 +45,7 @@ const ACTIVITIES = [
   },
   {
     name: 'a capture',
+    left: { replaysLeft: 4 },
     swings: 1,
     prepare: launch(),
     async perform(phone) {
@@ -84,15 +89,14 @@ async function outcomesOfEachFailure({ prepare, perform }) {
     if (phone.disk.writeCount() - writesBefore < failing) return outcomes;
 
     const wasTold = screen.queryByText(/Couldn’t save/) !== null;
-    await closeApp();
-    const savedAllowance = storedValue(phone, 'allowance');
-    await openApp(phone);
+    await wait(2000);
+    phone.billing.setMode('offline');
+    await restartApp(phone);
     outcomes.push({
       wasTold,
       totals: Object.values(phone.sqlite.query(TOTALS)[0]),
       isPro: storedValue(phone, 'entitlement').isPro,
-      keptCounters:
-        JSON.stringify(storedValue(phone, 'allowance')) === JSON.stringify(savedAllowance),
+      allowance: storedValue(phone, 'allowance'),
     });
     await closeApp();
   }
@@ -101,28 +105,29 @@ async function outcomesOfEachFailure({ prepare, perform }) {
 test.each(ACTIVITIES)(
   'any one failed write in $name is told, and loses nothing',
   async (activity) => {
-    const { swings = 0, isPro = false } = activity;
+    const { swings = 0, isPro = false, left } = activity;
+    expectWarnings(/disk is full/);
     const outcomes = await outcomesOfEachFailure(activity);
 
     expect(outcomes).not.toEqual([]);
-    expect(outcomes).toEqual(
+    expect(outcomes).toMatchObject(
       outcomes.map(() => ({
         wasTold: true,
         totals: Array(4).fill(swings),
         isPro,
-        keptCounters: true,
+        allowance: { ...DEMO, ...left },
       })),
     );
   },
 );
 
-test('swings made on a full disk are saved once there is room again', async () => {
-  const phone = await startFreeHitting();
-  phone.disk.setFull(true);
-  await swing(phone, whips(3));
+test('swings made on a full disk are saved once there is room, even after the session', async () => {
+  const phone = await launchApp();
+  fillDisk(phone);
+  await practise(phone, whips(3));
 
   phone.disk.setFull(false);
-  await tap('Stop');
+  await wait(2000);
 
   expect(storedCount(phone, 'swings')).toBe(3);
 });

@@ -1,11 +1,10 @@
 import { act, render } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import App from '../../App';
-import { flick } from '../../dev/motion/strokes';
 import { range } from '../../src/domain/math';
 import { MINUTE_MS } from '../../src/domain/progress/dates';
 import { launchPro, setUpPhone, wait } from '../support/app';
-import { openTab, startFreeHitting, startSession, swing, tap } from '../support/player';
+import { openTab, startFreeHitting, startSession, swing, tap, whips } from '../support/player';
 import { advanceTime } from '../support/time';
 
 const SESSIONS = [
@@ -45,8 +44,9 @@ test('a session keeps the screen awake', async () => {
   expect((await startFreeHitting()).seen.isAwake).toBe(true);
 });
 
-test('sensor samples cause no render', async () => {
+async function rendersForThreeWhips(rateHz) {
   const phone = await setUpPhone();
+  phone.sensors.configure({ rateHz });
   const onRender = jest.fn();
   render(
     <Profiler id="app" onRender={onRender}>
@@ -57,7 +57,13 @@ test('sensor samples cause no render', async () => {
   await startSession('Free Hitting');
   onRender.mockClear();
 
-  await swing(phone, flick(3, 10_000));
+  await swing(phone, whips(3));
+  return onRender.mock.calls.length;
+}
 
-  expect(onRender).not.toHaveBeenCalled();
-});
+test.each([50, 416])(
+  'at %i Hz the app renders once for each swing, and never for a sample',
+  async (rateHz) => {
+    expect(await rendersForThreeWhips(rateHz)).toBe(3);
+  },
+);

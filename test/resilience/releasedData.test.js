@@ -35,8 +35,9 @@ describe.each(readdirSync('test/fixtures'))('data in %s', (format) => {
       'Workouts: 1',
       'Longest streak: 2 days',
       '≥ 57 mph',
-    ])
+    ]) {
       expect(find(figure)).toBeVisible();
+    }
   });
 
   test('opens its starred replay', async () => {

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from '../../src/domain/progress/dates';
 import { createBilling } from '../../src/services/billing.service';
 import { createPhone } from '../fakes/phone.fake';
 import { BASE_OFFER, createFakePlay, trialOffer } from '../fakes/play.fake';
+import { expectWarnings } from '../support/warnings';
 
 const BOUGHT_AT = Date.parse('2027-01-31T10:00Z');
 
@@ -80,6 +81,14 @@ describe('buying', () => {
     expect(await billing.purchase(PRODUCT_IDS.yearly)).toMatchObject({ isPro: true });
   });
 
+  test('no sheet opens for a player who has left the paywall', async () => {
+    const { play, billing } = setUp();
+    await expect(billing.purchase(PRODUCT_IDS.yearly, { aborted: true })).rejects.toMatchObject({
+      reason: 'cancelled',
+    });
+    expect(play.soldOffers).toEqual([]);
+  });
+
   test('a monthly subscriber is not sold the yearly plan on top', async () => {
     const { play, billing } = setUp();
     play.own({ productIds: [PRODUCT_IDS.monthly] });
@@ -105,6 +114,7 @@ describe('checking', () => {
 
   test('an acknowledgement that failed is made at the next check', async () => {
     const { play, billing } = setUp();
+    expectWarnings(/unreachable/);
     play.codes.acknowledge = 12;
     await billing.purchase(PRODUCT_IDS.yearly);
 
@@ -116,6 +126,13 @@ describe('checking', () => {
 
   test('an empty answer is not believed while Play is offline', async () => {
     const { play, billing } = setUp();
+    play.codes.products = 12;
+    await expect(billing.getEntitlement()).rejects.toMatchObject({ reason: 'unreachable' });
+  });
+
+  test('a purchase in Play’s offline cache does not extend Pro', async () => {
+    const { play, billing } = setUp();
+    play.own();
     play.codes.products = 12;
     await expect(billing.getEntitlement()).rejects.toMatchObject({ reason: 'unreachable' });
   });

@@ -23,7 +23,7 @@ async function launchWithSentry({ dsn = 'http://key@localhost/1', ...options } =
 }
 
 async function crash(phone) {
-  expectWarnings();
+  expectWarnings(/Broken string/);
   phone.services.crashReports.report(new Error('Broken string'));
   await wait(1000);
   return sent.join();

@@ -41,7 +41,8 @@ test('players are reused, however many clips pass through', async () => {
   expect(audio.players).toHaveLength(2);
 });
 
-test('a damaged file fails the load', async () => {
+test('a damaged file fails every load', async () => {
+  await expect(pool.load([clip('damaged')])).rejects.toThrow('Source error');
   await expect(pool.load([clip('damaged')])).rejects.toThrow('Source error');
 });
 

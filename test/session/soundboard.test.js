@@ -1,10 +1,11 @@
-import { seededRandom } from '../../dev/sampleHistory';
+import { seededRandom } from '../../dev/seededRandom';
 import { openCore } from '../../src/core';
 import { insertSound } from '../../src/database/sounds.sql';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { BUILT_IN_SOUNDS } from '../../src/domain/sound/sounds';
 import { createSoundboard } from '../../src/session/soundboard';
 import { createPhone } from '../fakes/phone.fake';
+import { expectWarnings } from '../support/warnings';
 
 async function loadSoundboard(settings, prepare) {
   const phone = createPhone();
@@ -42,7 +43,13 @@ test('shuffle draws on every sound, the player’s own too', async () => {
 
 test.each([
   ['missing', (phone) => phone.microphone.files.clear()],
-  ['damaged', (phone) => phone.sounds.damaged.add('clap-medium')],
+  [
+    'damaged',
+    (phone) => {
+      expectWarnings(/Source error/);
+      phone.sounds.damaged.add('clap-medium');
+    },
+  ],
 ])('an own sound whose file is %s falls back to the sport’s', async (_, spoil) => {
   const { phone, soundboard } = await loadSoundboard({ soundId: 'clap' }, spoil);
   soundboard.playHit('medium');

@@ -31,7 +31,7 @@ async function startWorkout(workout, engineState = 'working') {
   });
   await session.open();
   await advanceTime(COUNTDOWN_SEC * 1000);
-  return { phone, player: () => session.live.getState().player };
+  return { phone, run: () => session.live.getState().run };
 }
 
 async function perform(phone, motion) {
@@ -42,11 +42,11 @@ async function perform(phone, motion) {
 test.each(BUILT_IN_WORKOUTS)(
   '$name runs to its end and counts exactly its reps',
   async (workout) => {
-    const { phone, player } = await startWorkout(workout);
+    const { phone, run } = await startWorkout(workout);
     const played = workout.blocks.map(() => 0);
 
-    while (player().phase !== 'finished') {
-      const { phase, index, secondsLeft } = player();
+    while (run().phase !== 'finished') {
+      const { phase, index, secondsLeft } = run();
       if (phase === 'work' && (secondsLeft ?? Infinity) > 2) {
         await perform(phone, MOTIONS[workout.blocks[index].stroke](played[index]));
         played[index] += 1;
@@ -55,7 +55,7 @@ test.each(BUILT_IN_WORKOUTS)(
       }
     }
 
-    expect(player().reps).toEqual(
+    expect(run().reps).toEqual(
       workout.blocks.map(({ type, target }, index) => (type === 'reps' ? target : played[index])),
     );
     expect(phone.sqlite.query('SELECT sport, swingCount, finishedWorkout FROM sessions')).toEqual([
@@ -65,11 +65,25 @@ test.each(BUILT_IN_WORKOUTS)(
 );
 
 test('with no rest, the last rep’s recovery is not the next block’s first rep', async () => {
-  const { phone, player } = await startWorkout({
+  const { phone, run } = await startWorkout({
     blocks: [blockOf('forehand', 'reps', 1), blockOf('dink', 'reps', 5)],
   });
   await perform(phone, whip());
-  expect(player().reps).toEqual([1, 0]);
+  expect(run().reps).toEqual([1, 0]);
+});
+
+test('a slow stroke made before a block was called is not its rep', async () => {
+  const { phone, run } = await startWorkout({
+    blocks: [blockOf('volley', 'reps', 4), blockOf('serve', 'reps', 1)],
+  });
+  await perform(phone, repeated(5, 1500, volley));
+  expect(run().reps).toEqual([4, 0]);
+});
+
+test('the backswing of a stroke that comes too late is no rep', async () => {
+  const { phone, run } = await startWorkout({ blocks: [blockOf('forehand', 'timed', 10)] });
+  await perform(phone, inSequence(holdStill(9400), whip()));
+  expect(run().reps).toEqual([0]);
 });
 
 test('planned rests count as practice', async () => {
@@ -116,6 +130,13 @@ describe('the coach', () => {
     await perform(phone, twoASecond);
 
     expect(phone.speech.started).not.toContain('One');
+  });
+
+  test('still calls the first block when the speech engine starts late', async () => {
+    const { phone } = await startWorkout(NO_RESTS, 'late');
+    await advanceTime(1000);
+    await advanceTime(1000);
+    expect(phone.speech.started).toEqual(['Forehands. Six. Go.']);
   });
 
   test.each(['missing', 'silent'])(

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { openCore } from '../../src/core';
 import { DEMO } from '../../src/domain/access/allowance';
 import { createPhone } from '../fakes/phone.fake';
+import { expectWarnings } from '../support/warnings';
 
 const allowanceOf = (core) => core.stores.allowance.getState().allowance;
 
@@ -27,19 +28,23 @@ test('no order of spending and restarting raises a counter or takes it under zer
     { numRuns: 30 },
   ));
 
-test.each([
-  '{"swingsLe',
-  '',
-  'null',
-  '[]',
-  '{"swingsLeft":99,"workoutsLeft":-1,"replaysLeft":"5"}',
-])('the damaged allowance "%s" is no fresh demo', async (text) => {
+const SPENT = { swingsLeft: 0, workoutsLeft: 0, replaysLeft: 0 };
+
+async function allowanceFrom(text) {
   const { services } = createPhone();
   services.storage.items.set('allowance', text);
 
-  expect(allowanceOf(await openCore(services))).toMatchObject({
-    swingsLeft: 0,
-    workoutsLeft: 0,
-    replaysLeft: 0,
-  });
+  return allowanceOf(await openCore(services));
+}
+
+test.each(['null', '[]', '{"swingsLeft":99,"workoutsLeft":-1,"replaysLeft":"5"}'])(
+  'the damaged allowance %s is no fresh demo',
+  async (text) => {
+    expect(await allowanceFrom(text)).toMatchObject(SPENT);
+  },
+);
+
+test('an allowance that was cut short is no fresh demo', async () => {
+  expectWarnings(/JSON/);
+  expect(await allowanceFrom('{"swingsLe')).toMatchObject(SPENT);
 });

@@ -31,6 +31,10 @@ export async function openApp(phone) {
 export async function closeApp() {
   screen.unmount();
   await wait(STEP_MS);
+  // The app's timers die with it. Clearing them also rewinds Jest's clock.
+  const now = Date.now();
+  jest.clearAllTimers();
+  jest.setSystemTime(now);
 }
 
 export async function restartApp(phone) {

@@ -4,6 +4,7 @@ import { holdStill, inSequence, repeated } from '../../dev/motion/motion';
 import { whip } from '../../dev/motion/strokes';
 import { COUNTDOWN_SEC } from '../../src/constants/session.constants';
 import { launchApp, wait } from './app';
+import { expectWarnings } from './warnings';
 
 /** The topmost element with this label or text. */
 export const find = (name) =>
@@ -73,6 +74,11 @@ export async function startCapture() {
 export async function recordReplay(phone, motion = whip()) {
   await startCapture();
   await swing(phone, inSequence(motion, holdStill(1000)));
+}
+
+export function fillDisk(phone) {
+  expectWarnings(/disk is full/);
+  phone.disk.setFull(true);
 }
 
 export const storedCount = (phone, table) =>

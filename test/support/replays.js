@@ -30,5 +30,5 @@ export function replayOf(motion, fields) {
 
 export function modelOf(motion, fields) {
   const replay = replayOf(motion, fields);
-  return replayModelOf(replay, replay.samples);
+  return replayModelOf(replay, replay.blob);
 }

@@ -1,24 +1,24 @@
 import { format } from 'node:util';
 
 let logged = [];
-let areExpected = false;
+let expected = null;
 
-/** For a test that provokes a failure on purpose. It then fails if nothing is logged. */
-export function expectWarnings() {
-  areExpected = true;
+/** For a test that provokes a failure: it must log something, and only what matches `pattern`. */
+export function expectWarnings(pattern) {
+  expected = pattern;
 }
 
 export function failTestsThatWarn() {
   beforeEach(() => {
     logged = [];
-    areExpected = false;
+    expected = null;
     for (const level of ['warn', 'error']) {
       jest.spyOn(console, level).mockImplementation((...parts) => logged.push(format(...parts)));
     }
   });
 
   afterEach(() => {
-    if (areExpected) expect(logged).not.toEqual([]);
-    else expect(logged).toEqual([]);
+    expect(logged.filter((line) => !expected?.test(line))).toEqual([]);
+    if (expected) expect(logged).not.toEqual([]);
   });
 }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { SESSION_LABELS, STROKE_LABELS } from '../../constants/labels.constants';
 import { countOf } from '../../helpers/format.helper';
 import { useAccess, useAllowance } from '../../hooks/useAccess';
+import { PATIENCE_SEC } from '../../session/captureSession';
 import { styles } from '../../styles/Replays/captureSetup.styles';
 import { colors } from '../../theme';
 import { ActionButton } from '../ActionButton';
@@ -16,7 +17,7 @@ import { TopBar } from '../TopBar';
 
 const PROBLEMS = {
   noStroke: {
-    title: 'No stroke in 15 seconds',
+    title: `No stroke in ${PATIENCE_SEC} seconds`,
     message: 'Nothing was saved. Swing once you hear “Ready”.',
   },
   neverStill: {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { renameReplay } from '../../database/replays.sql';
 import { nameSchema } from '../../domain/typedInput';
 import { useWrite } from '../../hooks/useWrite';
-import { IconAction } from '../ActionButton';
+import { IconAction } from '../IconAction';
 import { OneFieldForm } from '../OneFieldForm';
 import { Sheet } from '../Sheet';
 

@@ -2,7 +2,7 @@ import { formatDate, formatSpeed } from '../../helpers/format.helper';
 import { useAccess } from '../../hooks/useAccess';
 import { useSettings } from '../../hooks/useSettings';
 import { ListRow } from '../ListRow';
-import { SportIcon } from '../RacketGlyph';
+import { SportIcon } from '../SportIcon';
 import { StarAction } from './StarAction';
 
 export function ReplayRow({ replay, onOpen }) {

@@ -9,6 +9,8 @@ import { useWidth } from '../../hooks/useWidth';
 import { styles } from '../../styles/Replays/scrubber.styles';
 import { colors, TOUCH_TARGET } from '../../theme';
 
+// The play and speed buttons beside it, with their margins.
+const NEIGHBOURS_DP = 164;
 const STEP_MS = 40;
 const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -16,7 +18,7 @@ const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 export function Scrubber({ model, playback }) {
   const { onMove, scrubTo, timeMs } = playback.getState();
   const { poses, contact, durationMs } = model;
-  const [width, onLayout] = useWidth(164);
+  const [width, onLayout] = useWidth(NEIGHBOURS_DP);
   const x = scaleLinear([0, durationMs], [0, width]);
   const y = scaleLinear([0, 1], [TOUCH_TARGET - 2, 6]);
   const curve = area(

@@ -1,6 +1,6 @@
 import { starReplay } from '../../database/replays.sql';
 import { useWrite } from '../../hooks/useWrite';
-import { IconAction } from '../ActionButton';
+import { IconAction } from '../IconAction';
 
 export function StarAction({ replay: { id, name, starred } }) {
   const write = useWrite();

@@ -29,7 +29,3 @@ export function BigReadout({ heading, value, caption, isLit = false }) {
     </View>
   );
 }
-
-export const Countdown = ({ secondsLeft }) => (
-  <BigReadout heading="Take your grip" value={secondsLeft} isLit />
-);

@@ -11,8 +11,9 @@ export function LevelOffer({ swings, playedLevel }) {
   if (!level) return null;
 
   const name = LEVEL_LABELS[level];
-  if (settings.level === level)
+  if (settings.level === level) {
     return <Callout icon="check-circle" message={`Your next session is at ${name} level.`} />;
+  }
 
   const isHarder = LEVELS.indexOf(level) > LEVELS.indexOf(playedLevel);
   return (

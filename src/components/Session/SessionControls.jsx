@@ -1,12 +1,15 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { useTouchGuard } from '../../hooks/useTouchGuard';
 import { styles } from '../../styles/Session/sessionControls.styles';
 import { colors } from '../../theme';
 import { Note } from '../Note';
 import { Tappable } from '../Tappable';
 
-/** The buttons of a running session. Each control is `{ icon, label, action, isMain }`. */
-export function SessionControls({ guard, controls }) {
+/** The buttons of a session. Each control is `{ icon, label, action, isMain }`. */
+export function SessionControls({ session, controls, hasHint = true }) {
+  const guard = useTouchGuard(session);
+
   return (
     <>
       <View style={styles.controls}>
@@ -27,9 +30,11 @@ export function SessionControls({ guard, controls }) {
           );
         })}
       </View>
-      <Note variant="bodySmall" centered>
-        Hold the phone still to use the buttons.
-      </Note>
+      {hasHint && (
+        <Note variant="bodySmall" centered>
+          Hold the phone still to use the buttons.
+        </Note>
+      )}
     </>
   );
 }

@@ -1,13 +1,14 @@
 import { useStore } from 'zustand';
+import { hasHits } from '../../domain/swing/summary';
 import { formatSpeed } from '../../helpers/format.helper';
 import { newRecordOf } from '../../stores/live.store';
-import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';
+import { GoalPanel } from '../GoalPanel';
 import { Placeholder } from '../Placeholder';
-import { Fill, Row } from '../Row';
 import { Screen, ScreenBody, ScreenFooter } from '../Screen';
 import { TabTitle } from '../TopBar';
 import { LevelOffer } from './LevelOffer';
+import { SessionControls } from './SessionControls';
 import { SwingSummary } from './SwingSummary';
 
 /** The screen that ends a session. Without `onKeepGoing`, it cannot be taken up again. */
@@ -16,6 +17,8 @@ export function SessionSummary({ session, kind, title, message, onKeepGoing, onD
   const { settings, showsSpeeds } = session;
   const record = showsSpeeds && newRecordOf(live);
   const hasSwings = live.swings.length > 0;
+  const keepGoing = { icon: 'play', label: 'Keep going', action: onKeepGoing };
+  const done = { icon: 'check', label: 'Done', action: onDone, isMain: true };
 
   return (
     <Screen>
@@ -38,24 +41,18 @@ export function SessionSummary({ session, kind, title, message, onKeepGoing, onD
             message="A session with no swings isn’t saved."
           />
         )}
-        {hasSwings && kind !== 'rally' && (
+        {hasSwings && hasHits(kind) && (
           <LevelOffer swings={live.swings} playedLevel={settings.level} />
         )}
+        <GoalPanel />
         {children}
       </ScreenBody>
       <ScreenFooter>
-        <Row>
-          {onKeepGoing && (
-            <Fill>
-              <ActionButton mode="contained-tonal" onPress={onKeepGoing}>
-                Keep going
-              </ActionButton>
-            </Fill>
-          )}
-          <Fill>
-            <ActionButton onPress={onDone}>Done</ActionButton>
-          </Fill>
-        </Row>
+        <SessionControls
+          session={session}
+          hasHint={false}
+          controls={onKeepGoing ? [keepGoing, done] : [done]}
+        />
       </ScreenFooter>
     </Screen>
   );

@@ -14,11 +14,11 @@ export function SwingBars({ swings, marksHits }) {
   const theme = useTheme();
   const [width, onLayout] = useWidth(4 * space.lg);
   const step = Math.min(MAX_STEP, width / swings.length);
-  const fastestMs = swings.reduce(fasterOf).headSpeedMs;
+  const fastestMps = swings.reduce(fasterOf).headSpeedMs;
 
   const bars = swings.map((swing, index) => ({
     isLit: swing.hit || !marksHits,
-    path: `M${(index + 0.5) * step} ${HEIGHT}v${(-HEIGHT * swing.headSpeedMs) / fastestMs}`,
+    path: `M${(index + 0.5) * step} ${HEIGHT}v${(-HEIGHT * swing.headSpeedMs) / fastestMps}`,
   }));
   const pathOf = (isLit) =>
     bars

@@ -1,5 +1,5 @@
 import { useTheme } from 'react-native-paper';
-import { summarise } from '../../domain/swing/summary';
+import { hasHits, summarise } from '../../domain/swing/summary';
 import { formatCount, formatPercent } from '../../helpers/format.helper';
 import { Figure, SpeedFigure } from '../Figure';
 import { Legend } from '../Legend';
@@ -8,11 +8,10 @@ import { Panel } from '../Panel';
 import { Row } from '../Row';
 import { SwingBars } from './SwingBars';
 
-/** The figures of a session. A Rally has no hits to rate. */
 export function SwingSummary({ swings, kind, showsSpeeds }) {
   const theme = useTheme();
   const { count, hitRate, best, average } = summarise(swings);
-  const marksHits = kind !== 'rally';
+  const marksHits = hasHits(kind);
 
   return (
     <Panel>

@@ -5,7 +5,7 @@ import { useAccess } from '../../hooks/useAccess';
 import { useGate } from '../../hooks/useGate';
 import { useSettings } from '../../hooks/useSettings';
 import { ChoiceField } from '../Choices';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { ProRow, SwitchRow, WideRow } from './SettingRows';
 
 export function FeedbackSettings() {

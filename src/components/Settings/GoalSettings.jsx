@@ -4,7 +4,7 @@ import { countOf } from '../../helpers/format.helper';
 import { useSettings } from '../../hooks/useSettings';
 import { ChoiceField } from '../Choices';
 import { OneFieldForm } from '../OneFieldForm';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { Sheet } from '../Sheet';
 import { ProRow, WideRow } from './SettingRows';
 

@@ -1,7 +1,7 @@
 import { useCore } from '../../hooks/useCore';
 import { useSettings } from '../../hooks/useSettings';
 import { ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { SwitchRow } from './SettingRows';
 
 export function PrivacySettings() {

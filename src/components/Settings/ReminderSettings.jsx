@@ -2,7 +2,7 @@ import { useLinks } from '../../hooks/useLinks';
 import { useReminder } from '../../hooks/useReminder';
 import { Callout } from '../Callout';
 import { Chevron, ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { SwitchRow } from './SettingRows';
 
 export function ReminderSettings() {

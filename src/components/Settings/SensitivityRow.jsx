@@ -14,8 +14,9 @@ const percentOf = (sensitivity) => Math.round(sensitivity * 100);
 
 export function SensitivityRow() {
   const { settings, change } = useSettings();
-  if (!useAccess().sensitivity)
+  if (!useAccess().sensitivity) {
     return <ProRow feature="sensitivity" title="Sensitivity" detail="Fine-tune your level" />;
+  }
 
   return (
     <WideRow>

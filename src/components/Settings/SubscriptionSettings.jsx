@@ -7,18 +7,20 @@ import { useBilling } from '../../hooks/useBilling';
 import { useLinks } from '../../hooks/useLinks';
 import { colors } from '../../theme';
 import { Chevron, ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { Tag } from '../Tag';
 
 // Play does not tell an app when a plan renews, so no date is shown.
 function statusOf(isPro, { productId, inTrial, isPending }) {
-  if (isPro)
+  if (isPro) {
     return {
       title: 'Thwock Pro',
       detail: `${PLAN_LABELS[productId]} plan${inTrial ? ', in its free trial' : ''}`,
     };
-  if (isPending)
+  }
+  if (isPending) {
     return { title: 'Payment pending', detail: 'Pro starts when Google Play confirms it' };
+  }
   return { title: 'Free plan', detail: 'See what Pro adds' };
 }
 

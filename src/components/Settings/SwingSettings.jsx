@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { GuideSheet } from '../Guide/GuideSheet';
 import { HandField, LevelField } from '../Guide/PlayerFields';
 import { Chevron, ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 import { SensitivityRow } from './SensitivityRow';
 import { WideRow } from './SettingRows';
 

@@ -2,8 +2,8 @@ import { BUILT_IN_SOUNDS, soundOfSport, SPORT_SOUND_ID } from '../../domain/soun
 import { useSettings } from '../../hooks/useSettings';
 import { DeleteAction } from '../DeleteAction';
 import { ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
 import { RadioMark } from '../RadioMark';
+import { RowGroup } from '../RowGroup';
 
 export function SoundList({ ownSounds, onPreview, onDelete }) {
   const { settings, change } = useSettings();

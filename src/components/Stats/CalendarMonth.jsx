@@ -19,7 +19,7 @@ function Grid({ month, days }) {
 
   return (
     <>
-      <Note centered aria-live="polite">
+      <Note centered accessibilityLiveRegion="polite">
         {selected ? textOf(selected) : `${countOf(days.length, 'day')} practised`}
       </Note>
       <View style={styles.grid}>

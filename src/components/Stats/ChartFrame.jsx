@@ -30,7 +30,7 @@ export function ChartFrame({ period, width, max, unitLabel, summary, valueTextOf
 
   return (
     <View>
-      <Note centered aria-live="polite" style={styles.readout}>
+      <Note centered accessibilityLiveRegion="polite" style={styles.readout}>
         {selected === null ? summary : textOf(selected)}
       </Note>
       <View>

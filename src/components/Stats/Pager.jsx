@@ -5,7 +5,7 @@ import { clamp, range } from '../../domain/math';
 import { useWidth } from '../../hooks/useWidth';
 import { styles } from '../../styles/Stats/pager.styles';
 import { space } from '../../theme';
-import { IconAction } from '../ActionButton';
+import { IconAction } from '../IconAction';
 
 /** Pages that scroll sideways into the past. Page 0, the present, is on the right. */
 export function Pager({ page, pageCount, title, onPage, children }) {

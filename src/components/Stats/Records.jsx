@@ -5,9 +5,9 @@ import { formatDate, formatSpeed } from '../../helpers/format.helper';
 import { useRecordsQuery } from '../../hooks/queries/useRecordsQuery';
 import { useSettings } from '../../hooks/useSettings';
 import { ListRow } from '../ListRow';
-import { RowGroup } from '../Panel';
 import { QueryResult } from '../QueryResult';
-import { SportIcon } from '../RacketGlyph';
+import { RowGroup } from '../RowGroup';
+import { SportIcon } from '../SportIcon';
 
 export function Records() {
   const { units } = useSettings().settings;

@@ -1,7 +1,7 @@
 import { STROKE_LABELS } from '../../constants/labels.constants';
 import { ListRow } from '../ListRow';
 import { Note } from '../Note';
-import { RowGroup } from '../Panel';
+import { RowGroup } from '../RowGroup';
 
 /** A workout's blocks in order. `textOf(block, index)` gives the text on the right of each. */
 export function BlockList({ blocks, textOf }) {

@@ -9,7 +9,7 @@ import { moveBlock } from '../../domain/workout/workout';
 import { useDragToReorder } from '../../hooks/useDragToReorder';
 import { styles } from '../../styles/Workouts/sortableBlocks.styles';
 import { colors, space } from '../../theme';
-import { IconAction } from '../ActionButton';
+import { IconAction } from '../IconAction';
 import { Note } from '../Note';
 import { Tappable } from '../Tappable';
 import { blockTextOf } from './workoutText';

@@ -1,20 +1,21 @@
 import { STROKE_LABELS } from '../../constants/labels.constants';
 import { COUNTDOWN_SEC } from '../../constants/session.constants';
+import { stageOf } from '../../domain/workout/progress';
 import { countOf, formatClock } from '../../helpers/format.helper';
-import { BigReadout, Countdown } from '../Session/BigReadout';
+import { BigReadout } from '../Session/BigReadout';
+import { Countdown } from '../Session/Countdown';
 
 const timerOf = (seconds) => (seconds < 60 ? seconds : formatClock(seconds));
 
-export function WorkoutReadout({ player }) {
-  const { blocks, index, reps, upNext } = player;
-  if (player.phase === 'ready' || player.phase === 'countdown')
-    return <Countdown secondsLeft={player.secondsLeft ?? COUNTDOWN_SEC} />;
+export function WorkoutReadout({ run }) {
+  const { blocks, index, reps } = run;
+  if (run.phase === 'ready' || run.phase === 'countdown') {
+    return <Countdown secondsLeft={run.secondsLeft ?? COUNTDOWN_SEC} />;
+  }
 
-  // A pause shows the phase that it interrupted.
-  const isPaused = player.phase === 'paused';
-  const phase = isPaused ? upNext.phase : player.phase;
-  const secondsLeft = isPaused ? Math.ceil(upNext.leftMs / 1000) : player.secondsLeft;
-  if (phase === 'rest')
+  const isPaused = run.phase === 'paused';
+  const { phase, secondsLeft } = stageOf(run);
+  if (phase === 'rest') {
     return (
       <BigReadout
         heading={isPaused ? 'Paused' : 'Rest'}
@@ -22,6 +23,7 @@ export function WorkoutReadout({ player }) {
         caption="until the next block"
       />
     );
+  }
 
   const { stroke, type, target } = blocks[index];
   const work = { heading: isPaused ? 'Paused' : `${STROKE_LABELS[stroke]}s`, isLit: !isPaused };

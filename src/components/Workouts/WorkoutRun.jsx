@@ -1,9 +1,14 @@
 import { STROKE_LABELS } from '../../constants/labels.constants';
-import { countsAsFinished, overallShareOf, workedSecOf } from '../../domain/workout/progress';
+import {
+  countsAsFinished,
+  overallShareOf,
+  stageOf,
+  workedSecOf,
+} from '../../domain/workout/progress';
 import { countOf, formatPercent } from '../../helpers/format.helper';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
-import { useBackGuard, useTouchGuard } from '../../hooks/useTouchGuard';
 import { createWorkoutSession } from '../../session/workoutSession';
 import { Meter } from '../Meter';
 import { Note } from '../Note';
@@ -17,47 +22,45 @@ import { BlockList } from './BlockList';
 import { WorkoutReadout } from './WorkoutReadout';
 import { targetTextOf } from './workoutText';
 
-function resultTextOf(player, block, index) {
-  const reps = player.reps[index];
+function resultTextOf(run, block, index) {
+  const reps = run.reps[index];
   if (block.type === 'reps') return `${reps} of ${targetTextOf(block)}`;
-  return `${countOf(reps, 'swing')} in ${Math.round(workedSecOf(player, index))} s`;
+  return `${countOf(reps, 'swing')} in ${Math.round(workedSecOf(run, index))} s`;
 }
 
-function nextTextOf({ blocks, index, phase, upNext }) {
-  const isWorking = (phase === 'paused' ? upNext.phase : phase) === 'work';
-  const next = blocks[isWorking ? index + 1 : index];
+function nextTextOf(run) {
+  const next = run.blocks[stageOf(run).phase === 'work' ? run.index + 1 : run.index];
   return next ? `Next: ${STROKE_LABELS[next.stroke]}s, ${targetTextOf(next)}` : 'Last block';
 }
 
 export function WorkoutRun({ workout }) {
   const { session, live } = useSession((core) => createWorkoutSession(core, workout));
-  const { player } = live;
-  const isOver = player.phase === 'ended' || player.phase === 'finished';
-  const guard = useTouchGuard(session);
+  const { run } = live;
+  const isOver = run.phase === 'ended' || run.phase === 'finished';
   const leave = useLeave();
-  useBackGuard(session, !isOver, session.end);
+  useBackGuard(session, isOver ? null : session.end);
 
   if (isOver) {
     return (
       <SessionSummary
         session={session}
         kind="workout"
-        title={countsAsFinished(player) ? 'Workout complete' : 'Workout ended'}
-        onKeepGoing={player.phase === 'ended' && session.start}
+        title={countsAsFinished(run) ? 'Workout complete' : 'Workout ended'}
+        onKeepGoing={run.phase === 'ended' && session.start}
         onDone={leave}
       >
         <BlockList
           blocks={workout.blocks}
-          textOf={(block, index) => resultTextOf(player, block, index)}
+          textOf={(block, index) => resultTextOf(run, block, index)}
         />
       </SessionSummary>
     );
   }
 
-  const share = overallShareOf(player);
+  const share = overallShareOf(run);
   const end = { icon: 'stop', label: 'End', action: session.end };
   const controls =
-    player.phase === 'paused'
+    run.phase === 'paused'
       ? [{ icon: 'play', label: 'Resume', action: session.start, isMain: true }, end]
       : [
           { icon: 'pause', label: 'Pause', action: session.pause },
@@ -70,7 +73,7 @@ export function WorkoutRun({ workout }) {
       <SessionHeading
         sport={workout.sport}
         title={workout.name}
-        detail={`Block ${player.index + 1} of ${workout.blocks.length}`}
+        detail={`Block ${run.index + 1} of ${workout.blocks.length}`}
       />
       <ScreenBody>
         <Meter
@@ -79,15 +82,15 @@ export function WorkoutRun({ workout }) {
           aria-label={`${formatPercent(share)} of the workout done`}
         />
         <SensorWarning health={live.sensorHealth} />
-        <WorkoutReadout player={player} />
+        <WorkoutReadout run={run} />
         <Panel>
           <Note variant="titleLarge" centered>
-            {nextTextOf(player)}
+            {nextTextOf(run)}
           </Note>
         </Panel>
       </ScreenBody>
       <ScreenFooter>
-        <SessionControls guard={guard} controls={controls} />
+        <SessionControls session={session} controls={controls} />
       </ScreenFooter>
     </Screen>
   );

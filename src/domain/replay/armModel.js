@@ -1,5 +1,6 @@
 import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 import { clamp, lerp } from '../math';
+import { changesSides } from '../sports';
 import { SWEET_SPOT_M } from './courts';
 import { UP } from './orientation';
 import { shotOf } from './shots';
@@ -52,9 +53,9 @@ const ACTIONS = {
 const shoulderHeightFor = (hand) =>
   clamp(SHOULDER_HEIGHT_M, hand.y - 0.95 * ARM_REACH_M, hand.y + HAND_BELOW_SHOULDER_M);
 
-/** 1 on the forehand side and -1 on the backhand side. Volleys and dinks are played on both. */
+/** 1 on the forehand side and -1 on the backhand side. */
 function wingOf(stroke, shaftX) {
-  if (stroke === 'volley' || stroke === 'dink') return shaftX < 0 ? -1 : 1;
+  if (changesSides(stroke)) return shaftX < 0 ? -1 : 1;
   return stroke === 'backhand' ? -1 : 1;
 }
 

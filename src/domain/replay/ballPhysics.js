@@ -4,7 +4,7 @@ const AIR_KG_M3 = 1.2;
 export const BALL_STEP_MS = 10;
 
 /** The ball, `{ x, y, z, vx, vy, vz }`, one step later under gravity, drag and spin. */
-export function flyOneStep({ x, y, z, vx, vy, vz }, { massKg, radiusM, drag }, topspin) {
+function flyOneStep({ x, y, z, vx, vy, vz }, { massKg, radiusM, drag }, topspin) {
   const seconds = BALL_STEP_MS / 1000;
   const level = Math.hypot(vx, vz);
   const air = (0.5 * AIR_KG_M3 * Math.PI * radiusM ** 2 * Math.hypot(level, vy)) / massKg;
@@ -26,15 +26,15 @@ export function flyOneStep({ x, y, z, vx, vy, vz }, { massKg, radiusM, drag }, t
 }
 
 /** A ball that leaves `from` toward the spot `target`, `angle` radians above level. */
-export function launch(from, target, speedMs, angle) {
+export function launch(from, target, speedMps, angle) {
   const bearing = Math.atan2(target.x - from.x, target.z - from.z);
-  const level = speedMs * Math.cos(angle);
+  const level = speedMps * Math.cos(angle);
   return {
     x: from.x,
     y: from.y,
     z: from.z,
     vx: level * Math.sin(bearing),
-    vy: speedMs * Math.sin(angle),
+    vy: speedMps * Math.sin(angle),
     vz: level * Math.cos(bearing),
   };
 }

@@ -18,6 +18,10 @@ const VIEWS = {
 const ELEVATION_LIMITS = [0.03, 1.5];
 const DISTANCE_LIMITS_M = [1.8, 45];
 const MARGIN = 1.12;
+// Any nearer, and the figure would hide a small stroke such as a dink.
+const NEAREST_FRAMING_M = 3.2;
+// The camera stays on the stroke until it is this many times as far as it opened.
+const ON_STROKE_RATIO = 1.3;
 const WIDEN_FROM_MS = 150;
 const WIDEN_TO_MS = 1100;
 
@@ -40,7 +44,7 @@ function framing(points, centre, angles, aspect) {
       Math.max(Math.abs(offset.dot(right)) / aspect, Math.abs(offset.dot(up))) / slope
     );
   });
-  return { ...angles, distance: Math.max(...distances) };
+  return { ...angles, distance: Math.max(NEAREST_FRAMING_M, ...distances) };
 }
 
 export const orbited = (camera, { azimuth, elevation }) => ({
@@ -89,7 +93,7 @@ export function createCameraRig(model, aspect) {
 
     // The target slides with the distance, so that zooming in always comes back to the stroke.
     placementOf(camera) {
-      const nearM = Math.min(1.3 * close.distance, wide.distance - 1);
+      const nearM = Math.min(ON_STROKE_RATIO * close.distance, wide.distance - 1);
       const share = clamp(MathUtils.inverseLerp(nearM, wide.distance, camera.distance), 0, 1);
       const target = closeTarget.clone().lerp(wideTarget, share);
       return { target, position: directionOf(camera).multiplyScalar(camera.distance).add(target) };

@@ -6,17 +6,19 @@ import { shotOf } from './shots';
 const LAUNCH_ANGLES_RAD = { lowest: -0.5, highest: 0.7 };
 const AIMING_STEPS = 12;
 const SPEED_TRIES = 30;
+const MORE_PACE = 1.04;
+const LESS_PACE = 0.94;
 const NET_MARGIN_M = 0.1;
 const SHORT_BY_M = 0.25;
 const FLOOR_GRIP = 0.75;
 
-/** The flight at `speedMs` that comes down nearest the target. */
-function aim(from, target, speedMs, fly) {
+/** The flight at `speedMps` that comes down nearest the target. */
+function aim(from, target, speedMps, fly) {
   let { lowest, highest } = LAUNCH_ANGLES_RAD;
   let steps;
   for (let step = 0; step < AIMING_STEPS; step += 1) {
     const angle = (lowest + highest) / 2;
-    steps = fly(launch(from, target, speedMs, angle));
+    steps = fly(launch(from, target, speedMps, angle));
     if (steps.at(-1).z > target.z) lowest = angle;
     else highest = angle;
   }
@@ -31,13 +33,13 @@ function clearsNet(steps, court) {
 }
 
 // A ball that falls short needs more pace. One that finds the net needs less, and so a higher arc.
-function solveShot({ from, target, speedMs, court, fly }) {
-  let paceMs = speedMs;
+function solveShot({ from, target, speedMps, court, fly }) {
+  let paceMps = speedMps;
   let steps;
   for (let tries = 0; tries < SPEED_TRIES; tries += 1) {
-    steps = aim(from, target, paceMs, fly);
-    if (steps.at(-1).z > target.z + SHORT_BY_M) paceMs *= 1.04;
-    else if (!clearsNet(steps, court)) paceMs *= 0.94;
+    steps = aim(from, target, paceMps, fly);
+    if (steps.at(-1).z > target.z + SHORT_BY_M) paceMps *= MORE_PACE;
+    else if (!clearsNet(steps, court)) paceMps *= LESS_PACE;
     else break;
   }
   return steps;
@@ -46,10 +48,12 @@ function solveShot({ from, target, speedMs, court, fly }) {
 const offWalls =
   ({ glass, halfLength, halfWidth }) =>
   (step) => {
-    if (glass && step.z < -halfLength)
+    if (glass && step.z < -halfLength) {
       return { ...step, z: -halfLength, vz: -step.vz * glass.bounce };
-    if (glass && Math.abs(step.x) > halfWidth)
+    }
+    if (glass && Math.abs(step.x) > halfWidth) {
       return { ...step, x: Math.sign(step.x) * halfWidth, vx: -step.vx * glass.bounce };
+    }
     return step;
   };
 
@@ -66,7 +70,7 @@ export function flightOf({ sport, stroke, ballSpeedMs, from }) {
   const toBounce = solveShot({
     from,
     target,
-    speedMs: clamp(ballSpeedMs, ...shot.speedsMs),
+    speedMps: clamp(ballSpeedMs, ...shot.speedsMps),
     court,
     fly,
   });

@@ -39,8 +39,9 @@ export function decodeFrames(blob) {
     view.getInt16(index * WORD_BYTES, true),
   );
   const [format, count] = words;
-  if (format !== FORMAT || count < 1 || words.length !== HEADER_WORDS + count * FRAME_WORDS)
+  if (format !== FORMAT || count < 1 || words.length !== HEADER_WORDS + count * FRAME_WORDS) {
     return null;
+  }
 
   const frames = range(count).map((index) => {
     const start = HEADER_WORDS + index * FRAME_WORDS;

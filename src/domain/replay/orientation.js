@@ -13,11 +13,11 @@ const HEADING_SPAN_MS = 30;
 const vectorOf = ({ x, y, z }) => new Vector3(x, y, z);
 
 function turned(orientation, fromRate, toRate, elapsedMs) {
-  const turn = vectorOf(fromRate)
-    .add(toRate)
-    .multiplyScalar(elapsedMs / 2000);
-  const angle = turn.length();
-  return orientation.clone().multiply(new Quaternion().setFromAxisAngle(turn.normalize(), angle));
+  const meanRate = vectorOf(fromRate).lerp(toRate, 0.5);
+  const angle = meanRate.length() * (elapsedMs / 1000);
+  return orientation
+    .clone()
+    .multiply(new Quaternion().setFromAxisAngle(meanRate.normalize(), angle));
 }
 
 /**

@@ -34,5 +34,5 @@ export function recordMotion({ samples, up, window, peakMs, rangeRadS }) {
       turnRate: turnRateAt(turns, startMs + tMs),
     };
   });
-  return { samples: encodeFrames(frames), peakIndex };
+  return { blob: encodeFrames(frames), peakIndex };
 }

@@ -1,7 +1,7 @@
 // What a good shot of each stroke is like, for a player of about 1.78 m. These are our estimates.
 //   contact   where it belongs, in metres from the body: to the hitting side, up, and forward
 //   fromNetM  how far from the net it is hit; landsM, how far past the net it lands
-//   speedsMs  the ball speeds at which it looks natural
+//   speedsMps  the ball speeds at which it looks natural
 //   topspin   the downward lift coefficient; a slice's is negative
 
 const TENNIS_DRIVE = {
@@ -9,7 +9,7 @@ const TENNIS_DRIVE = {
   contact: [0.8, 0.95, 0.4],
   fromNetM: 11.9,
   landsM: 9,
-  speedsMs: [17, 42],
+  speedsMps: [17, 42],
   topspin: 0.14,
 };
 const PADEL_DRIVE = {
@@ -17,7 +17,7 @@ const PADEL_DRIVE = {
   contact: [0.6, 0.8, 0.3],
   fromNetM: 8,
   landsM: 7.6,
-  speedsMs: [14, 24],
+  speedsMps: [14, 24],
   topspin: 0.04,
 };
 const PICKLEBALL_DRIVE = {
@@ -25,7 +25,7 @@ const PICKLEBALL_DRIVE = {
   contact: [0.55, 0.65, 0.4],
   fromNetM: 6.7,
   landsM: 5,
-  speedsMs: [13, 24],
+  speedsMps: [13, 24],
   topspin: 0.1,
 };
 const DROP_SHOT = {
@@ -33,7 +33,7 @@ const DROP_SHOT = {
   contact: [0.45, 0.7, 0.5],
   fromNetM: 2.5,
   landsM: 2,
-  speedsMs: [6, 8],
+  speedsMps: [6, 8],
   topspin: 0,
 };
 
@@ -46,7 +46,7 @@ const SHOTS = {
       contact: [0.1, 2.65, 0.3],
       fromNetM: 11.8,
       landsM: 5.5,
-      speedsMs: [18, 52],
+      speedsMps: [18, 52],
       topspin: 0.08,
     },
     volley: {
@@ -54,7 +54,7 @@ const SHOTS = {
       contact: [0.55, 1.2, 0.45],
       fromNetM: 3,
       landsM: 8,
-      speedsMs: [12, 22],
+      speedsMps: [12, 22],
       topspin: -0.08,
     },
     dink: DROP_SHOT,
@@ -67,7 +67,7 @@ const SHOTS = {
       contact: [0.55, 0.85, 0.3],
       fromNetM: 7.3,
       landsM: 6.5,
-      speedsMs: [15, 20],
+      speedsMps: [15, 20],
       topspin: 0,
     },
     volley: {
@@ -75,7 +75,7 @@ const SHOTS = {
       contact: [0.45, 1.25, 0.4],
       fromNetM: 3,
       landsM: 7.6,
-      speedsMs: [12, 20],
+      speedsMps: [12, 20],
       topspin: -0.06,
     },
     dink: DROP_SHOT,
@@ -88,7 +88,7 @@ const SHOTS = {
       contact: [0.35, 0.65, 0.4],
       fromNetM: 6.9,
       landsM: 5,
-      speedsMs: [13, 20],
+      speedsMps: [13, 20],
       topspin: 0.08,
     },
     volley: {
@@ -96,7 +96,7 @@ const SHOTS = {
       contact: [0.25, 1.1, 0.5],
       fromNetM: 2.2,
       landsM: 4.8,
-      speedsMs: [9, 16],
+      speedsMps: [9, 16],
       topspin: 0,
     },
     dink: {
@@ -104,7 +104,7 @@ const SHOTS = {
       contact: [0.25, 0.4, 0.5],
       fromNetM: 1.8,
       landsM: 1.6,
-      speedsMs: [5, 6.5],
+      speedsMps: [5, 6.5],
       topspin: 0,
     },
   },

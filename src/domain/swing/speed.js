@@ -13,7 +13,7 @@ export const ballSpeedOf = (headSpeedMs, sport) => headSpeedMs * SPORTS[sport].b
 
 /** The angular speed, in rad/s, from which a swing is a hit. */
 export const hitAngVelOf = ({ sport, level, sensitivity }) =>
-  (SPORTS[sport].hitSpeedMs * LEVEL_FACTORS[level]) / sensitivity / SPORTS[sport].leverM;
+  (SPORTS[sport].hitSpeedMps * LEVEL_FACTORS[level]) / sensitivity / SPORTS[sport].leverM;
 
 export const isClipped = (axisRadS, rangeRadS) =>
   Math.abs(axisRadS) >= SATURATION_SHARE * rangeRadS;

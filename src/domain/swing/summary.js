@@ -1,5 +1,8 @@
 import { sum } from '../math';
 
+/** A Rally has no threshold, and so no hits. */
+export const hasHits = (sessionKind) => sessionKind !== 'rally';
+
 export const fasterOf = (best, swing) =>
   best && best.headSpeedMs >= swing.headSpeedMs ? best : swing;
 

@@ -21,7 +21,7 @@ export const workedSecOf = ({ spans, nowMs }, index) =>
   ) / 1000;
 
 /** How much of a block's target has been reached, from 0 to 1. */
-export function blockShareOf(state, index) {
+function blockShareOf(state, index) {
   const { type, target } = state.blocks[index];
   return clamp((type === 'reps' ? state.reps[index] : workedSecOf(state, index)) / target, 0, 1);
 }
@@ -40,5 +40,11 @@ export const countsAsFinished = (state) =>
   state.phase === 'finished' &&
   shareOfWork(state, (index) => (state.reps[index] > 0 ? blockShareOf(state, index) : 0)) >=
     FINISHED_SHARE;
+
+/** The phase that is under way, or in a pause the one that it interrupted. */
+export const stageOf = ({ phase, secondsLeft, upNext }) =>
+  phase === 'paused'
+    ? { phase: upNext.phase, secondsLeft: Math.ceil(upNext.leftMs / 1000) }
+    : { phase, secondsLeft };
 
 export const isRunning = ({ phase }) => ['countdown', 'work', 'rest'].includes(phase);

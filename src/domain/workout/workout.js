@@ -4,8 +4,8 @@ import { SPORT_IDS, STROKES } from '../sports';
 import { MAX_NAME_LENGTH, nameSchema, wholeNumberSchema } from '../typedInput';
 
 export const MAX_BLOCKS = 30;
-export const TARGET_LIMITS = { reps: { min: 1, max: 200 }, timed: { min: 10, max: 600 } };
-export const REST_LIMITS = { min: 0, max: 300 };
+const TARGET_LIMITS = { reps: { min: 1, max: 200 }, timed: { min: 10, max: 600 } };
+const REST_LIMITS = { min: 0, max: 300 };
 
 const SECONDS_PER_REP = { forehand: 3, backhand: 3, serve: 6, volley: 2, dink: 2.5 };
 

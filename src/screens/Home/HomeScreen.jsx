@@ -1,7 +1,7 @@
 import { View } from 'react-native';
+import { GoalPanel } from '../../components/GoalPanel';
 import { GuideSheet } from '../../components/Guide/GuideSheet';
 import { DemoCounters } from '../../components/Home/DemoCounters';
-import { GoalPanel } from '../../components/Home/GoalPanel';
 import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
 import { WeekPanel } from '../../components/Home/WeekPanel';
 import { NoGyroscope } from '../../components/NoGyroscope';

@@ -8,7 +8,9 @@ import { useAccess } from '../../hooks/useAccess';
 import { useCore } from '../../hooks/useCore';
 import { useLeave } from '../../hooks/useLeave';
 
-export function PaywallScreen({ route }) {
+/** With Pro it gives way to the route `next`, or else to the screen that opened it. */
+export function PaywallScreen({ route, navigation }) {
+  const { feature, next } = route.params ?? {};
   const { isPro } = useAccess();
   const leave = useLeave();
 
@@ -19,14 +21,15 @@ export function PaywallScreen({ route }) {
   if (!isChecking && !hasAnswer) setHasAnswer(true);
 
   useEffect(() => {
-    if (isPro) leave();
-  }, [isPro, leave]);
+    if (isPro && next) navigation.replace(next.name, next.params);
+    else if (isPro) leave();
+  }, [isPro, next, navigation, leave]);
 
   return (
     <Screen>
       <TopBar closes title="Thwock Pro" />
       {hasAnswer && !isPro ? (
-        <ProOffer feature={route.params?.feature} />
+        <ProOffer feature={feature} />
       ) : (
         <Placeholder icon="google-play" title="Checking your subscription…" />
       )}

@@ -3,15 +3,15 @@ import { Placeholder } from '../../components/Placeholder';
 import { CapturePrompt } from '../../components/Replays/CapturePrompt';
 import { CaptureSetup } from '../../components/Replays/CaptureSetup';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { Countdown } from '../../components/Session/BigReadout';
+import { Countdown } from '../../components/Session/Countdown';
 import { SensorWarning } from '../../components/Session/SensorWarning';
 import { SessionControls } from '../../components/Session/SessionControls';
 import { SessionHeading } from '../../components/Session/SessionHeading';
 import { TopBar } from '../../components/TopBar';
 import { SESSION_LABELS, STROKE_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import { useSession } from '../../hooks/useSession';
-import { useBackGuard, useTouchGuard } from '../../hooks/useTouchGuard';
 import { createCaptureSession } from '../../session/captureSession';
 
 const SETUP_PHASES = ['loading', 'picking', 'noStroke', 'neverStill'];
@@ -20,13 +20,13 @@ const SWINGING_PHASES = ['countdown', 'steadying', 'ready', 'following', 'saving
 export function CaptureScreen({ navigation }) {
   const { session, live } = useSession(createCaptureSession);
   const { phase } = live;
-  const guard = useTouchGuard(session);
-  useBackGuard(session, SWINGING_PHASES.includes(phase), session.cancel);
+  useBackGuard(session, SWINGING_PHASES.includes(phase) ? session.cancel : null);
 
   useEffect(() => {
     // The replay that spends the demo keeps its numbers until it is closed.
-    if (phase === 'saved')
+    if (phase === 'saved') {
       navigation.replace(ROUTES.viewer, { id: session.replayId, keepsSpeeds: session.showsSpeeds });
+    }
   }, [navigation, phase, session]);
 
   if (SETUP_PHASES.includes(phase)) return <CaptureSetup session={session} live={live} />;
@@ -38,9 +38,7 @@ export function CaptureScreen({ navigation }) {
         <Placeholder
           icon="database-alert"
           title="Your replay isn’t saved yet"
-          message="Free some storage, then try again."
-          actionLabel="Try again"
-          onAction={session.retry}
+          message="Free some storage and come back. It is saved as soon as there is room."
         />
       </Screen>
     );
@@ -63,7 +61,7 @@ export function CaptureScreen({ navigation }) {
       </ScreenBody>
       <ScreenFooter>
         <SessionControls
-          guard={guard}
+          session={session}
           controls={[{ icon: 'close', label: 'Cancel', action: session.cancel }]}
         />
       </ScreenFooter>

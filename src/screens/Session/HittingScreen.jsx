@@ -1,6 +1,6 @@
 import { Choices } from '../../components/Choices';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { Countdown } from '../../components/Session/BigReadout';
+import { Countdown } from '../../components/Session/Countdown';
 import { HittingReadout } from '../../components/Session/HittingReadout';
 import { SensorWarning } from '../../components/Session/SensorWarning';
 import { SessionControls } from '../../components/Session/SessionControls';
@@ -10,9 +10,10 @@ import { LEVEL_LABELS, SESSION_LABELS, STROKE_LABELS } from '../../constants/lab
 import { ROUTES } from '../../constants/routes.constants';
 import { countOf } from '../../helpers/format.helper';
 import { useAccess, useAllowance } from '../../hooks/useAccess';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
-import { useBackGuard, useTouchGuard } from '../../hooks/useTouchGuard';
+import { useTouchGuard } from '../../hooks/useTouchGuard';
 import { createHittingSession } from '../../session/hittingSession';
 
 export function HittingScreen({ route, navigation }) {
@@ -23,14 +24,22 @@ export function HittingScreen({ route, navigation }) {
   const { swingsLeft } = useAllowance();
   const guard = useTouchGuard(session);
   const leave = useLeave();
-  useBackGuard(session, live.phase !== 'summary' && live.phase !== 'spent', session.stop);
+  const onBackFrom = { summary: leave, spent: offerPro };
+  useBackGuard(session, onBackFrom[live.phase] ?? session.stop);
+
+  function offerPro() {
+    if (!navigation.isFocused()) return;
+    navigation.replace(ROUTES.paywall, {
+      feature: 'freeHitting',
+      next: { name: route.name, params: route.params },
+    });
+  }
 
   const summary = { session, kind, title: SESSION_LABELS[kind] };
-  if (live.phase === 'summary')
+  if (live.phase === 'summary') {
     return <SessionSummary {...summary} onKeepGoing={session.resume} onDone={leave} />;
+  }
   if (live.phase === 'spent') {
-    const offerPro = () =>
-      navigation.isFocused() && navigation.replace(ROUTES.paywall, { feature: 'freeHitting' });
     return (
       <SessionSummary
         {...summary}
@@ -72,7 +81,7 @@ export function HittingScreen({ route, navigation }) {
           guard={guard}
         />
         <SessionControls
-          guard={guard}
+          session={session}
           controls={[pauseOrResume, { icon: 'stop', label: 'Stop', action: session.stop }]}
         />
       </ScreenFooter>

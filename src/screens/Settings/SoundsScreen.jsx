@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
-import { RowGroup } from '../../components/Panel';
 import { QueryResult } from '../../components/QueryResult';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { SwitchRow } from '../../components/Settings/SettingRows';
 import { Sheet } from '../../components/Sheet';

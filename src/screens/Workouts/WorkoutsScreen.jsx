@@ -1,5 +1,5 @@
-import { RowGroup } from '../../components/Panel';
 import { QueryResult } from '../../components/QueryResult';
+import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
 import { Tag } from '../../components/Tag';

@@ -2,7 +2,7 @@ import { whip } from '../../../dev/motion/strokes';
 import { decodeFrames, encodeFrames } from '../../../src/domain/replay/frames';
 import { replayOf } from '../../support/replays';
 
-const { samples: blob } = replayOf(whip());
+const { blob } = replayOf(whip());
 
 test('2.5 s at 100 Hz take under 10 KB', () => {
   expect(decodeFrames(blob)).toHaveLength(251);

@@ -38,6 +38,16 @@ test('the last demo swing gets its sound and speed, then a spoken notice', async
   expect(phone.speech.started).toEqual(['That was your last demo swing.']);
 });
 
+test('buying Pro after the last demo swing goes on with Free Hitting', async () => {
+  const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
+  await swing(phone, whip());
+  await tap('Done');
+
+  await tap('Start free trial');
+
+  expect(find(/Take your grip/)).toBeVisible();
+});
+
 test('waiting strokes cannot take a session past the demo', async () => {
   const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
   phone.sensors.play(repeated(2, 600, () => flick(8, 400)));

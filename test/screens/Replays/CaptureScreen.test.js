@@ -1,7 +1,7 @@
-import { repeated } from '../../../dev/motion/motion';
+import { holdStill, inSequence, repeated } from '../../../dev/motion/motion';
 import { flick, slowPush } from '../../../dev/motion/strokes';
 import { launchApp, lockPhone, wait } from '../../support/app';
-import { find, recordReplay, startCapture, storedCount, tap } from '../../support/player';
+import { fillDisk, find, recordReplay, startCapture, storedCount, tap } from '../../support/player';
 
 test('"Ready" waits until the phone is still', async () => {
   const phone = await launchApp();
@@ -34,6 +34,14 @@ test('a capture takes one stroke, which counts toward the goal', async () => {
   expect(find('Today: 1 of 20 swings')).toBeVisible();
 });
 
+test('a backswing that is held at the top is not taken for the stroke', async () => {
+  await recordReplay(
+    await launchApp(),
+    inSequence(flick(-6, 700), holdStill(1800), flick(22, 400)),
+  );
+  expect(find('Ball (est.): 59 km/h')).toBeVisible();
+});
+
 test('a slow push is captured too', async () => {
   await recordReplay(await launchApp(), slowPush());
   expect(find('Ball (est.): 24 km/h')).toBeVisible();
@@ -50,13 +58,13 @@ test('a stroke is kept if the phone is locked just after it', async () => {
   expect(storedCount(phone, 'replays')).toBe(1);
 });
 
-test('a replay that could not be saved is saved on a second try', async () => {
+test('a replay that could not be saved is saved once there is room', async () => {
   const phone = await launchApp();
-  phone.disk.setFull(true);
+  fillDisk(phone);
   await recordReplay(phone);
 
   phone.disk.setFull(false);
-  await tap('Try again');
+  await wait(3000);
 
   expect(find('Tennis forehand')).toBeVisible();
 });

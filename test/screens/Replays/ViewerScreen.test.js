@@ -63,13 +63,22 @@ test('cancelling a delete keeps the replay', async () => {
   expect(storedCount(phone, 'replays')).toBe(1);
 });
 
-test('a damaged replay says so, and can be deleted with its blob', async () => {
+async function openDamagedReplay() {
   const phone = await launchApp();
   await recordReplay(phone);
   phone.sqlite.query("UPDATE replaySamples SET samples = x'0100ff'");
 
   await reopenFromList();
+  return phone;
+}
+
+test('a damaged replay says so', async () => {
+  await openDamagedReplay();
   expect(find('This replay is damaged')).toBeVisible();
+});
+
+test('a damaged replay can be deleted with its blob', async () => {
+  const phone = await openDamagedReplay();
 
   await tap('Delete Tennis forehand');
   await tap('Delete');
@@ -78,7 +87,7 @@ test('a damaged replay says so, and can be deleted with its blob', async () => {
 
 test('where GL fails, the numbers and the curve still show', async () => {
   await recordReplay(await launchApp());
-  expectWarnings();
+  expectWarnings(/is not a function|THREE.Clock/);
   const canvas = find(/Your forehand/)
     .findAll((node) => node.type === 'View' && node.props.onLayout)
     .at(-1);
@@ -91,6 +100,7 @@ test('where GL fails, the numbers and the curve still show', async () => {
     'This phone can’t draw the 3D view',
     'Ball (est.): 59 km/h',
     'Position on the speed curve',
-  ])
+  ]) {
     expect(find(name)).toBeVisible();
+  }
 });

@@ -97,8 +97,9 @@ describe('stopping', () => {
 
     await tap('Stop');
 
-    for (const figure of ['Swings: 2', 'Hit rate: 50%', 'Best: 53 km/h', 'Average: 40 km/h'])
+    for (const figure of ['Swings: 2', 'Hit rate: 50%', 'Best: 53 km/h', 'Average: 40 km/h']) {
       expect(find(figure)).toBeVisible();
+    }
   });
 
   test('Stop counts a slow stroke that was still waiting', async () => {

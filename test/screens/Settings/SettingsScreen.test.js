@@ -3,7 +3,7 @@ import { whip } from '../../../dev/motion/strokes';
 import { FAILURES } from '../../../src/constants/failures.constants';
 import { PRODUCT_IDS } from '../../../src/domain/access/entitlement';
 import { launchApp, NO_DEMO } from '../../support/app';
-import { find, openTab, practise, tap, type } from '../../support/player';
+import { fillDisk, find, openTab, practise, tap, type } from '../../support/player';
 
 async function openSettings(options) {
   const phone = await launchApp(options);
@@ -55,7 +55,7 @@ test('a subscriber can reach their plan in Google Play', async () => {
 
 test('a setting that cannot be saved says so', async () => {
   const phone = await openSettings();
-  phone.disk.setFull(true);
+  fillDisk(phone);
   await tap('mph');
   expect(find(FAILURES.settings)).toBeOnTheScreen();
 });

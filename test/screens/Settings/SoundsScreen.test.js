@@ -3,6 +3,7 @@ import { whip } from '../../../dev/motion/strokes';
 import { MAX_TAKE_MS } from '../../../src/domain/sound/onset';
 import { launchPro, wait } from '../../support/app';
 import { find, openTab, practise, tap } from '../../support/player';
+import { expectWarnings } from '../../support/warnings';
 
 async function openSounds(room) {
   const phone = await launchPro();
@@ -80,10 +81,16 @@ test('deleting the chosen sound removes its file and goes back to the sport’s'
   expect(screen.getByRole('radio', { name: /Match my sport/ })).toBeChecked();
 });
 
+test('a recording that fails says so', async () => {
+  expectWarnings(/stop failed/);
+  await openSounds({ isBroken: true });
+  await recordTake();
+  expect(find('The recording failed')).toBeVisible();
+});
+
 test.each([
   [{ isPermitted: false }, 'The microphone is off for Thwock'],
   [{ clapAtMs: null }, 'That take was silent'],
-  [{ isBroken: true }, 'The recording failed'],
 ])('a microphone with %j gets "%s"', async (room, message) => {
   await openSounds(room);
   await recordTake();

@@ -27,8 +27,9 @@ test('a free player sees the totals', async () => {
     'Days practised: 3',
     'Current streak: 2 days',
     'Longest streak: 2 days',
-  ])
+  ]) {
     expect(find(total)).toBeVisible();
+  }
 });
 
 test('the locked preview reads none of the player’s figures', async () => {

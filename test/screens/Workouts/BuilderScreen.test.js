@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { whip } from '../../../dev/motion/strokes';
 import { FAILURES } from '../../../src/constants/failures.constants';
 import { launchApp, launchPro, NO_DEMO } from '../../support/app';
-import { find, openTab, pressBack, swing, tap, type } from '../../support/player';
+import { fillDisk, find, openTab, pressBack, swing, tap, type } from '../../support/player';
 import {
   addBlock,
   openBuilder,
@@ -41,6 +42,19 @@ test('the total adds up the work and the rests between blocks', async () => {
   expect(find('2 blocks: 1:20 min')).toBeVisible();
 });
 
+test('a block’s sheet does not open behind the keyboard', async () => {
+  await openBuilder();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss').mockClear();
+  await tap('Add block');
+  expect(dismiss).toHaveBeenCalled();
+});
+
+test('TalkBack cannot reach the screen behind a sheet', async () => {
+  await openBuilder();
+  await tap('Add block');
+  expect(screen.queryByText('Save')).toBeNull();
+});
+
 test('TalkBack can move a block', async () => {
   await openBuilder();
   await addBlock('Forehand', '10', '0');
@@ -74,7 +88,7 @@ test('leaving with unsaved changes asks first, and staying keeps them', async ()
 test('a failed save says so, and keeps the workout in the builder', async () => {
   const phone = await openOwnWorkout([repsBlock('dink', 5)]);
   await tap('Copy');
-  phone.disk.setFull(true);
+  fillDisk(phone);
 
   await tap('Save');
 

@@ -50,7 +50,8 @@ test('a rep is saved at once, with its block’s stroke', async () => {
 test('a swing in a rest neither counts nor sounds', async () => {
   const phone = await startOwnWorkout(TWO_BLOCKS);
   await swing(phone, whips(4));
-  expect([storedCount(phone, 'swings'), phone.sounds.hits().length]).toEqual([2, 2]);
+  expect(storedCount(phone, 'swings')).toBe(2);
+  expect(phone.sounds.hits()).toHaveLength(2);
 });
 
 test('locking the phone at rep 7 and coming back finds it paused at 7', async () => {

@@ -62,7 +62,7 @@ export function buildPadelWalls(court) {
   const mesh = quarters.flatMap((quarter) => quarter.mesh);
 
   return [
-    meshOf(glass.map(paneOf), seeThrough(GLASS_COLOR, 0.16, { name: 'glass' })),
+    meshOf(glass.map(paneOf), seeThrough(GLASS_COLOR, 0.16)),
     linesOf(
       glass.flatMap((wall) => gridOf(wall, Infinity)),
       GLASS_COLOR,

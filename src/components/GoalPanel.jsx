@@ -1,15 +1,15 @@
 import { Text } from 'react-native-paper';
-import { formatCount, formatSpeed } from '../../helpers/format.helper';
-import { useRecordsQuery } from '../../hooks/queries/useRecordsQuery';
-import { useTodaySwingsQuery } from '../../hooks/queries/useTodaySwingsQuery';
-import { useAccess } from '../../hooks/useAccess';
-import { useSettings } from '../../hooks/useSettings';
-import { space } from '../../theme';
-import { Note } from '../Note';
-import { Panel } from '../Panel';
-import { QueryResult } from '../QueryResult';
-import { Fill, Row } from '../Row';
+import { formatCount, formatSpeed } from '../helpers/format.helper';
+import { useRecordsQuery } from '../hooks/queries/useRecordsQuery';
+import { useTodaySwingsQuery } from '../hooks/queries/useTodaySwingsQuery';
+import { useAccess } from '../hooks/useAccess';
+import { useSettings } from '../hooks/useSettings';
+import { space } from '../theme';
 import { GoalRing } from './GoalRing';
+import { Note } from './Note';
+import { Panel } from './Panel';
+import { QueryResult } from './QueryResult';
+import { Fill, Row } from './Row';
 
 export function GoalPanel() {
   const { goalSwings: goal, sport, units } = useSettings().settings;

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius } from '../../theme';
+import { colors, radius } from '../theme';
 
 export const styles = StyleSheet.create({
   disc: { padding: 6, borderRadius: radius.pill, backgroundColor: colors.charcoal },

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { Text } from 'react-native-paper';
-import { countOf } from '../../helpers/format.helper';
-import { styles } from '../../styles/Home/goalRing.styles';
-import { colors } from '../../theme';
+import { countOf } from '../helpers/format.helper';
+import { styles } from '../styles/goalRing.styles';
+import { colors } from '../theme';
 
 export function GoalRing({ swings, goal }) {
   return (

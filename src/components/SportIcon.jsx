@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { SPORT_LABELS } from '../constants/labels.constants';
+import { styles } from '../styles/sportIcon.styles';
+import { colors } from '../theme';
+import { RacketGlyph } from './RacketGlyph';
+
+/** The sport's racket on its court's colour. */
+export function SportIcon({ sport }) {
+  const ground = colors.court[sport];
+
+  return (
+    <View
+      role="img"
+      aria-label={SPORT_LABELS[sport]}
+      style={[styles.tile, { backgroundColor: ground }]}
+    >
+      <RacketGlyph sport={sport} size={30} color={colors.white} ground={ground} />
+    </View>
+  );
+}
