@@ -1,6 +1,7 @@
 import { Box3, MathUtils, Vector3 } from 'three';
 import { clamp, lerp } from '../math';
 import { SWEET_SPOT_M } from './courts';
+import { directionOf, onHittingSide, openingAnglesOf } from './openingAngles';
 import { UP } from './orientation';
 import { pointOnRacket } from './replayModel';
 
@@ -8,7 +9,6 @@ export const FIELD_OF_VIEW_DEG = 42;
 
 // A camera is `{ azimuth, elevation, distance }`. At azimuth 0 it is behind the player.
 const VIEWS = {
-  opening: { azimuth: 0.55, elevation: 0.4 },
   side: { azimuth: Math.PI / 2, elevation: 0.12 },
   behind: { azimuth: 0, elevation: 0.25 },
   above: { azimuth: 0, elevation: 1.5 },
@@ -24,9 +24,6 @@ const NEAREST_FRAMING_M = 3.2;
 const ON_STROKE_RATIO = 1.3;
 const WIDEN_FROM_MS = 150;
 const WIDEN_TO_MS = 1100;
-
-const directionOf = ({ azimuth, elevation }) =>
-  new Vector3().setFromSphericalCoords(1, Math.PI / 2 - elevation, azimuth);
 
 const centreOf = (points) => new Box3().setFromPoints(points).getCenter(new Vector3());
 
@@ -63,18 +60,20 @@ export function createCameraRig(model, aspect) {
   const { stance, contact } = model;
   const stroke = [
     ...model.swingPoses.map((pose) => pointOnRacket(pose, SWEET_SPOT_M[model.sport] + 0.25)),
+    ...model.swingPoses.map((pose) => pose.hand),
+    model.contactZone,
     stance.clone().setY(0.15),
     stance.clone().setY(contact.shoulder.y + 0.4),
   ];
   const shot = [...stroke, ...model.flight.steps.map(({ x, y, z }) => new Vector3(x, y, z))];
-  const anglesOf = (name) => ({ ...VIEWS[name], azimuth: VIEWS[name].azimuth * model.side });
+  const anglesOf = (name) => onHittingSide(VIEWS[name], model);
 
   const closeTarget = centreOf(stroke);
   // The near end of the court looms larger, so the middle of the picture lies toward it.
   const wideTarget = centreOf(shot).lerp(closeTarget, 0.35);
 
   const view = (name) => framing(stroke, closeTarget, anglesOf(name), aspect);
-  const close = view('opening');
+  const close = framing(stroke, closeTarget, openingAnglesOf(model), aspect);
   const wide = framing(shot, wideTarget, anglesOf('wide'), aspect);
 
   return {

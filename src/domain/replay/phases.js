@@ -3,7 +3,7 @@ import { FRAME_MS } from './resample';
 
 // A racket turns about this far in each part of a stroke.
 const BACKSWING_RAD = 2;
-const FORWARD_SWING_RAD = 2.4;
+const FORWARD_SWING_RAD = 3;
 const FOLLOW_THROUGH_RAD = 2.8;
 const RECOVERY_RAD = 2;
 

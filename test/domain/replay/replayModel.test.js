@@ -1,6 +1,7 @@
 import { MathUtils } from 'three';
 import { scaled } from '../../../dev/motion/gravity';
 import { flick, volley, whip } from '../../../dev/motion/strokes';
+import { openingAnglesOf } from '../../../src/domain/replay/openingAngles';
 import { shaftOf } from '../../../src/domain/replay/orientation';
 import { poseAtTime } from '../../../src/domain/replay/replayModel';
 import { modelOf } from '../../support/replays';
@@ -38,6 +39,11 @@ test('a tennis serve is met overhead', () => {
 
 test.each(['padel', 'pickleball'])('a %s serve is met below the waist', (sport) => {
   expect(modelOf(whip('underarm'), { sport, stroke: 'serve' }).contactPoint.y).toBeLessThan(1);
+});
+
+test('a serve opens further round to the side than a forehand, where its arc shows', () => {
+  const serve = openingAnglesOf(modelOf(whip('serve'), { stroke: 'serve' }));
+  expect(serve.azimuth).toBeGreaterThan(openingAnglesOf(modelOf(whip())).azimuth);
 });
 
 test('a face tilted toward the sky is open by that angle', () => {
