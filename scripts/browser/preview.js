@@ -34,7 +34,7 @@ async function startDevServer() {
 }
 
 /** A player's hands on the preview in `page`, and a developer's on its panel. */
-export function controlsOf(page) {
+function controlsOf(page) {
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   const phone = page.getByTestId('phone');
   const panel = page.getByTestId('dev-panel');

@@ -1,4 +1,5 @@
-import { Text, useTheme } from 'react-native-paper';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { SPEED_LABELS, UNIT_LABELS } from '../constants/labels.constants';
 import { formatSpeedNumber } from '../helpers/format.helper';
 import { useSettings } from '../hooks/useSettings';
@@ -8,18 +9,15 @@ import { Fill } from './Row';
 
 /** A number with its unit, over a label. TalkBack reads the three as one. */
 export function Figure({ label, value, unit, variant = 'displaySmall', centered = false }) {
-  // Android gives a line the height of its last part, which would crop the number.
-  const { lineHeight } = useTheme().fonts[variant];
   return (
-    <Fill
-      accessible
-      aria-label={[`${label}:`, value, unit].filter(Boolean).join(' ')}
-      style={centered && styles.centered}
-    >
-      <Text variant={variant} numberOfLines={1} adjustsFontSizeToFit>
-        {value}
-        {unit && <Note variant="labelMedium" style={{ lineHeight }}>{` ${unit}`}</Note>}
-      </Text>
+    <Fill accessible aria-label={[`${label}:`, value, unit].filter(Boolean).join(' ')}>
+      {/* Not nested texts: Android would crop the number to the unit's line height. */}
+      <View style={[styles.amount, centered && styles.centered]}>
+        <Text variant={variant} maxFontSizeMultiplier={1}>
+          {value}
+        </Text>
+        {unit && <Note variant="labelMedium">{unit}</Note>}
+      </View>
       <Note centered={centered}>{label}</Note>
     </Fill>
   );

@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { space } from '../theme';
 
 export const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.xs },
+  centered: { justifyContent: 'center' },
 });

@@ -21,16 +21,21 @@ export function PlanPicker({ isBusy, message, onBuy }) {
   const { data: plans, isFetching, refetch } = usePlansQuery();
   const [chosenId, setChosenId] = useState(null);
 
+  const outcome = message && <Callout icon="information" message={message} />;
+
   if (isFetching) return <Skeleton height={220} />;
   if (!plans) {
     return (
-      <Callout
-        isProblem
-        title="Couldn’t get the prices"
-        message={message ?? 'Check your connection, and that you are signed in to Google Play.'}
-        actionLabel="Try again"
-        onAction={() => refetch()}
-      />
+      <>
+        <Callout
+          isProblem
+          title="Couldn’t get the prices"
+          message="Check your connection, and that you are signed in to Google Play."
+          actionLabel="Try again"
+          onAction={() => refetch()}
+        />
+        {outcome}
+      </>
     );
   }
 
@@ -48,7 +53,7 @@ export function PlanPicker({ isBusy, message, onBuy }) {
         ))}
       </View>
       <Note variant="bodySmall">{termsOf(chosen)}</Note>
-      {message && <Callout icon="information" message={message} />}
+      {outcome}
       <ActionButton loading={isBusy} onPress={() => onBuy(chosen.productId)}>
         {chosen.trialDays > 0 ? 'Start free trial' : 'Subscribe'}
       </ActionButton>

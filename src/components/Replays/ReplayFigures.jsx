@@ -26,7 +26,7 @@ export function ReplayFigures({ replay, model, showsSpeeds }) {
   }
 
   return (
-    <Row style={{ gap: space.xs }}>
+    <Row style={{ alignItems: 'flex-start', gap: space.xs }}>
       <SpeedFigure centered swing={replay} label="Ball (est.)" />
       <SpeedFigure centered swing={replay} label="Racket" field="headSpeedMs" />
       <Figure centered label="Face" value={`${Math.abs(openDeg)}°`} unit={faceWordOf(openDeg)} />

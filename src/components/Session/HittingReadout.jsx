@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { newRecordOf } from '../../stores/live.store';
 import { styles } from '../../styles/Session/hittingReadout.styles';
 import { SpeedFigure } from '../Figure';
@@ -7,6 +7,29 @@ import { Panel } from '../Panel';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
 import { BigReadout } from './BigReadout';
+
+const ROOMY_SCREEN_DP = 740;
+
+/** The ball's speed gets a line of its own where there is room for it. */
+function Speeds({ last, best }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_SCREEN_DP;
+
+  return (
+    <Panel style={styles.speeds}>
+      {isRoomy && (
+        <Row>
+          <SpeedFigure centered variant="displayMedium" swing={last} />
+        </Row>
+      )}
+      <Row style={styles.figures}>
+        {!isRoomy && <SpeedFigure centered swing={last} />}
+        <SpeedFigure centered swing={last} field="headSpeedMs" />
+        <SpeedFigure centered swing={best} label="Session best" />
+      </Row>
+    </Panel>
+  );
+}
 
 function Verdict({ live, kind, showsSpeeds }) {
   const last = live.swings.at(-1);
@@ -35,17 +58,7 @@ export function HittingReadout({ live, kind, showsSpeeds }) {
       <View style={styles.verdict}>
         <Verdict live={live} kind={kind} showsSpeeds={showsSpeeds} />
       </View>
-      {showsSpeeds && (
-        <Panel style={styles.speeds}>
-          <Row>
-            <SpeedFigure centered variant="displayMedium" swing={last} />
-          </Row>
-          <Row>
-            <SpeedFigure centered swing={last} field="headSpeedMs" />
-            <SpeedFigure centered swing={best} label="Session best" />
-          </Row>
-        </Panel>
-      )}
+      {showsSpeeds && <Speeds last={last} best={best} />}
     </>
   );
 }

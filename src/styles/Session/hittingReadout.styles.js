@@ -3,5 +3,6 @@ import { space } from '../../theme';
 
 export const styles = StyleSheet.create({
   verdict: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
-  speeds: { paddingVertical: space.sm, gap: 0 },
+  speeds: { padding: space.sm, gap: 0 },
+  figures: { alignItems: 'flex-start', gap: 0 },
 });

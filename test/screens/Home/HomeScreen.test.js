@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { whip } from '../../../dev/motion/strokes';
 import { comeBackAt, launchApp, openApp, restartApp, setUpPhone } from '../../support/app';
-import { find, openTab, practise, startSession, swing, tap } from '../../support/player';
+import { find, openTab, practise, startSession, swing, tap, whips } from '../../support/player';
 
 test('the chosen sport is still chosen after a restart', async () => {
   const phone = await launchApp();
@@ -39,6 +39,13 @@ test('the guide comes only before the first session', async () => {
   await tap('Rally');
 
   expect(find(/Take your grip/)).toBeVisible();
+});
+
+test('the week shows each day’s practice', async () => {
+  await practise(await launchApp(), whips(2));
+
+  expect(find('9 Mar 2027: no practice')).toBeVisible();
+  expect(find('10 Mar 2027: 2 swings, goal 20')).toBeVisible();
 });
 
 test('a new goal applies from today, and past days keep theirs', async () => {
