@@ -19,6 +19,8 @@ const PACE_MEMORY_MS = 6000;
 
 const msBetween = (a, b) => Math.abs(a.peak.tMs - b.peak.tMs);
 
+const turnOppositeWays = (a, b) => dot(a.peak, b.peak) < 0;
+
 export const isMuchStronger = (a, b) => a.peakAngVel >= MUCH_STRONGER_RATIO * b.peakAngVel;
 
 /** Whether `burst` is the backswing, the recovery or a lesser hump of `neighbour`. */
@@ -31,7 +33,7 @@ function belongsTo(burst, neighbour, stroke) {
   // These may turn the other way because they are strokes on the other side.
   if (changesSides(stroke) || burst.peakAngVel >= BRISK_RAD_S) return false;
   return (
-    dot(burst.peak, neighbour.peak) < 0 && neighbour.peakAngVel >= STRONGER_RATIO * burst.peakAngVel
+    turnOppositeWays(burst, neighbour) && neighbour.peakAngVel >= STRONGER_RATIO * burst.peakAngVel
   );
 }
 
@@ -52,8 +54,12 @@ export function createStrokeJudge(onStroke) {
   const followsLastStroke = (burst, withinMs) =>
     lastStroke !== null && msBetween(burst, lastStroke) < withinMs;
 
-  const isAlreadyCounted = (burst) =>
-    followsLastStroke(burst, SAME_STROKE_MS) && !isMuchStronger(burst, lastStroke);
+  function isAlreadyCounted(burst) {
+    if (!followsLastStroke(burst, SAME_STROKE_MS)) return false;
+    const countedItsBackswing =
+      isMuchStronger(burst, lastStroke) && turnOppositeWays(burst, lastStroke);
+    return !countedItsBackswing;
+  }
 
   /** How long after its peak a stronger neighbour may still claim a burst. */
   function waitMsOf(burst) {

@@ -53,9 +53,13 @@ describe('counting', () => {
     expect(detectIn(flowing).swings).toHaveLength(6);
   });
 
-  test('a stroke with two humps counts and sounds once', () => {
-    const { swings, hits } = detectIn(inSequence(flick(18, 220), flick(19, 220)));
-    expect([swings.length, hits.length]).toEqual([1, 1]);
+  test.each([
+    [18, 19],
+    [17, 28],
+  ])('a stroke with humps of %i and %i rad/s counts and sounds once', (first, second) => {
+    const { swings, hits } = detectIn(inSequence(flick(first, 220), flick(second, 220)));
+    expect(swings).toHaveLength(1);
+    expect(hits).toHaveLength(1);
   });
 
   test.each(['forehand', 'serve'])(
