@@ -22,7 +22,10 @@ export function createCaptureSession(core) {
     strokeAt: (ms) => (isOpenToStrokes() && ms >= take.readyMs ? live.getState().stroke : null),
     onSwing,
     onSample,
-    onBackground: cancel,
+    onBackground() {
+      session.settle();
+      cancel();
+    },
   });
   const { live, settings } = session;
   const phase = () => live.getState().phase;
@@ -35,7 +38,10 @@ export function createCaptureSession(core) {
   function onSample(sample) {
     if (phase() !== 'ready' && phase() !== 'following') return;
     take.samples.push(sample);
-    if (take.swing && sample.tMs >= take.untilMs) dispatch('windowFull');
+    if (!take.swing || sample.tMs < take.untilMs) return;
+    // A stronger stroke that is still waiting takes the place of this one, and moves `untilMs`.
+    session.settle();
+    if (sample.tMs >= take.untilMs) dispatch('windowFull');
   }
 
   function onSwing(swing) {

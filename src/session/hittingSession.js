@@ -44,7 +44,8 @@ export function createHittingSession(core, kind) {
     announce(swing, wasLast ? 'call' : 'count');
     if (wasLast) {
       picks = [];
-      halt('spent');
+      live.setState({ phase: 'spent' });
+      session.endPractice();
       voice.say(DEMO_OVER);
     }
   }
@@ -59,6 +60,7 @@ export function createHittingSession(core, kind) {
 
   function pause() {
     if (isIn('countdown', 'swinging')) halt('paused');
+    else session.stopListening();
   }
 
   function resume() {

@@ -11,7 +11,6 @@ import { createSoundboard } from './soundboard';
 import { createVoice } from './voice';
 
 const STILL_FOR_TOUCH_MS = 300;
-const FOLLOW_THROUGH_MS = 2000;
 
 /**
  * The one path that a swing takes: gyroscope, detector, sound, live store, database.
@@ -47,14 +46,8 @@ export function createSwingSession(core, mode) {
   });
   let isOpen = false;
   let isListening = false;
+  let isPractising = false;
   let stopWatchingApp = null;
-  let movesUntilMs = -Infinity;
-
-  /** A gripping hand touches the screen all the time, so controls act only on a still phone. */
-  function isStill() {
-    if (!isListening) return clock.steadyMs() >= movesUntilMs;
-    return sensor.isSilent() || sensor.stillForMs() >= STILL_FOR_TOUCH_MS;
-  }
 
   function onSample(sample) {
     detector.push(sample);
@@ -98,15 +91,20 @@ export function createSwingSession(core, mode) {
     stores.reminder.getState().refresh();
   }
 
-  function stopListening() {
-    if (!isListening) return;
-    // A session can end by itself in the middle of a stroke.
-    movesUntilMs = clock.steadyMs() + (isStill() ? 0 : FOLLOW_THROUGH_MS);
-    isListening = false;
+  /** For a session that ends by itself. The player may swing on, so the sensor still guards. */
+  function endPractice() {
+    if (!isPractising) return;
+    isPractising = false;
     detector.settle();
-    sensor.stop();
     keepAwake.release();
     log.stopPractice();
+  }
+
+  function stopListening() {
+    if (!isListening) return;
+    isListening = false;
+    endPractice();
+    sensor.stop();
   }
 
   return {
@@ -117,7 +115,7 @@ export function createSwingSession(core, mode) {
     stopListening,
     showsSpeeds: mode.kind === 'rally' ? access.rallySpeeds : access.speeds,
     playTone: soundboard.playTone,
-    isStill,
+    endPractice,
     settle: detector.settle,
     stillForMs: sensor.stillForMs,
 
@@ -139,6 +137,7 @@ export function createSwingSession(core, mode) {
     listen() {
       if (isListening) return;
       isListening = true;
+      isPractising = true;
       keepAwake.hold();
       sensor.start();
     },
@@ -160,6 +159,9 @@ export function createSwingSession(core, mode) {
       stores.allowance.getState().spend(counter);
       return stores.allowance.getState().allowance[counter] === 0;
     },
+
+    /** A gripping hand touches the screen all the time, so controls act only on a still phone. */
+    isStill: () => !isListening || sensor.isSilent() || sensor.stillForMs() >= STILL_FOR_TOUCH_MS,
 
     close() {
       isOpen = false;

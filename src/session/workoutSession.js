@@ -61,7 +61,8 @@ export function createWorkoutSession(core, workout) {
   // A slow burst from just before the end has yet to show whether it was a stroke or a backswing.
   function finish() {
     log.stopPractice();
-    lastStrokeTimer = setTimeout(standDown, NEIGHBOUR_MS);
+    clearInterval(ticker);
+    lastStrokeTimer = setTimeout(session.endPractice, NEIGHBOUR_MS);
   }
 
   function standDown() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { flick } from '../../dev/motion/strokes';
 import { wait } from '../support/app';
-import { find, pressBack, startFreeHitting, tap } from '../support/player';
+import { find, pressBack, startFreeHitting, tap, whips } from '../support/player';
 
 const isStopped = () => screen.queryByText('Keep going') !== null;
 
@@ -52,10 +52,10 @@ test('controls work when the sensor has gone silent in mid-swing', async () => {
   expect(isStopped()).toBe(true);
 });
 
-test('a summary that appears in mid-stroke is safe from the gripping hand', async () => {
+test('a summary that appears by itself is safe from a player who swings on', async () => {
   const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
-  phone.sensors.play(flick(20, 400));
-  await wait(500);
+  phone.sensors.play(whips(4));
+  await wait(4300);
 
   await tap('Done');
   await pressBack();

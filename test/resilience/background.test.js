@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { whip } from '../../dev/motion/strokes';
 import { comeBackAt, launchApp, lockPhone, TODAY, unlockPhone } from '../support/app';
-import { find, openTab, recordReplay, tap } from '../support/player';
+import { find, openTab, recordReplay, startFreeHitting, swing, tap } from '../support/player';
+import { repsBlock, startOwnWorkout } from '../support/workouts';
 
 test.each([
   ['Home', [], 'Free Hitting'],
@@ -29,6 +31,16 @@ test.each([
     expect(find(expected)).toBeVisible();
   },
 );
+
+test.each([
+  ['the demo', () => startFreeHitting({ demo: { swingsLeft: 1 } })],
+  ['a workout', () => startOwnWorkout([repsBlock('forehand', 1)])],
+])('the summary at the end of %s lets go of the sensor in the background', async (_, start) => {
+  const phone = await start();
+  await swing(phone, whip());
+  await lockPhone(phone);
+  expect(phone.sensors.listenerCount()).toBe(0);
+});
 
 test('the viewer comes back with its controls as they were', async () => {
   const phone = await launchApp();

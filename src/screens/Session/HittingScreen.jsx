@@ -28,6 +28,7 @@ export function HittingScreen({ route, navigation }) {
   useBackGuard(session, onBackFrom[live.phase] ?? session.stop);
 
   function offerPro() {
+    if (isPro) return leave();
     if (!navigation.isFocused()) return;
     navigation.replace(ROUTES.paywall, {
       feature: 'freeHitting',

@@ -48,6 +48,17 @@ test('buying Pro after the last demo swing goes on with Free Hitting', async () 
   expect(find(/Take your grip/)).toBeVisible();
 });
 
+test('Pro that arrives during the last summary lets the player go Home', async () => {
+  const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
+  await swing(phone, whip());
+  phone.billing.setMode('active');
+  await comeBackAt(phone, `${TODAY} 11:00`);
+
+  await tap('Done');
+
+  expect(find('Shot Analysis')).toBeVisible();
+});
+
 test('waiting strokes cannot take a session past the demo', async () => {
   const phone = await startFreeHitting({ demo: { swingsLeft: 1 } });
   phone.sensors.play(repeated(2, 600, () => flick(8, 400)));

@@ -34,12 +34,15 @@ test('a capture takes one stroke, which counts toward the goal', async () => {
   expect(find('Today: 1 of 20 swings')).toBeVisible();
 });
 
-test('a backswing that is held at the top is not taken for the stroke', async () => {
+test.each([
+  [22, 59],
+  [10, 27],
+])('a held backswing is not taken for its stroke of %i rad/s', async (peak, kmh) => {
   await recordReplay(
     await launchApp(),
-    inSequence(flick(-6, 700), holdStill(1800), flick(22, 400)),
+    inSequence(flick(-6, 700), holdStill(1800), flick(peak, 400), holdStill(1000)),
   );
-  expect(find('Ball (est.): 59 km/h')).toBeVisible();
+  expect(find(`Ball (est.): ${kmh} km/h`)).toBeVisible();
 });
 
 test('a slow push is captured too', async () => {
@@ -47,16 +50,19 @@ test('a slow push is captured too', async () => {
   expect(find('Ball (est.): 24 km/h')).toBeVisible();
 });
 
-test('a stroke is kept if the phone is locked just after it', async () => {
-  const phone = await launchApp();
-  await startCapture();
-  phone.sensors.play(flick(20, 400));
-  await wait(500);
+test.each([20, 9])(
+  'a stroke of %i rad/s is kept if the phone is locked just after it',
+  async (peak) => {
+    const phone = await launchApp();
+    await startCapture();
+    phone.sensors.play(flick(peak, 400));
+    await wait(500);
 
-  await lockPhone(phone);
+    await lockPhone(phone);
 
-  expect(storedCount(phone, 'replays')).toBe(1);
-});
+    expect(storedCount(phone, 'replays')).toBe(1);
+  },
+);
 
 test('a replay that could not be saved is saved once there is room', async () => {
   const phone = await launchApp();
