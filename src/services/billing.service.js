@@ -51,14 +51,15 @@ export function createBilling(play, services) {
     return entitlementFrom(purchases, trial, clock.now());
   }
 
-  async function getEntitlement() {
+  async function askPlay() {
     await connect();
     const { purchases } = requireOk(await play.queryPurchases());
     const entitlement = await entitlementOf(purchases);
     // Offline, Play answers from a cache that can be empty or stale. A product query then fails.
-    await getProducts();
-    return entitlement;
+    return { entitlement, products: await getProducts() };
   }
+
+  const getEntitlement = async () => (await askPlay()).entitlement;
 
   function onChange(listener) {
     const subscription = play?.addListener('onPurchasesUpdated', listener);
@@ -79,10 +80,10 @@ export function createBilling(play, services) {
   /** `signal` aborts when the player has left the paywall, so that no sheet follows them. */
   async function purchase(productId, signal) {
     // The plans are separate products, so Play itself would sell one on top of the other.
-    const owned = await getEntitlement();
+    const { entitlement: owned, products } = await askPlay();
     if (owned.isPro || owned.isPending) return owned;
 
-    const offer = (await getProducts()).find((each) => each.productId === productId);
+    const offer = products.find((each) => each.productId === productId);
     if (!offer) throw new BillingError('refused');
     if (signal?.aborted) throw new BillingError('cancelled');
 

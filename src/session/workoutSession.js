@@ -44,7 +44,8 @@ export function createWorkoutSession(core, workout) {
     if (cue) voice.say(cue);
     if (ticksBetween(before, after)) session.playTone('tick');
 
-    if (after.phase === 'work') session.pickStroke(workout.blocks[after.index].stroke);
+    const { stroke } = workout.blocks[after.index];
+    if (after.phase === 'work' && stroke !== live.getState().stroke) session.pickStroke(stroke);
     const isFirstGo = before.spans.length === 0 && after.spans.length > 0;
     if (isFirstGo) session.spendDemo('workoutsLeft');
     if (after.phase === 'work' || after.phase === 'rest') log.startPractice();
