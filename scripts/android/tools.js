@@ -2,13 +2,12 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-
-const ENV = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+import { EXPO_ENV } from '../expoEnv';
 
 /** Runs one of the project's own tools, and returns what it printed. */
 export const runTool = (args, options) =>
   execFileSync('npx', ['--no', '--', ...args], {
-    env: ENV,
+    env: EXPO_ENV,
     encoding: 'utf8',
     stdio: 'pipe',
     ...options,

@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { EXPO_ENV } from '../expoEnv';
 import { launchChromium } from './chromium';
 
 const BUNDLE_TIMEOUT_MS = 600_000;
@@ -16,9 +17,12 @@ async function freePort() {
 
 async function startDevServer() {
   const port = await freePort();
-  const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
   // Its own process group, so that stopping it also stops what npm started.
-  const server = spawn('npm', ['run', 'dev', '--', '--port', port], { env, detached: true });
+  const server = spawn('npm', ['run', 'dev', '--', '--port', port], {
+    env: EXPO_ENV,
+    detached: true,
+  });
 
   await new Promise((resolve, reject) => {
     let output = '';

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { UNIT_LABELS } from '../constants/labels.constants';
+import { STROKE_LABELS, UNIT_LABELS } from '../constants/labels.constants';
 
 const PER_METRE_A_SECOND = { kmh: 3.6, mph: 3600 / 1609.344 };
 
@@ -22,6 +22,9 @@ export const formatCount = (count) => COUNT_FORMAT.format(count);
 
 /** "1 swing", "1,200 swings" */
 export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "Backhands" */
+export const strokesOf = ({ stroke }) => `${STROKE_LABELS[stroke]}s`;
 
 export const formatPercent = (share) => `${Math.round(share * 100)}%`;
 

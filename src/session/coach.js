@@ -1,10 +1,8 @@
-import { STROKE_LABELS } from '../constants/labels.constants';
 import { countsAsFinished } from '../domain/workout/progress';
+import { strokesOf } from '../helpers/format.helper';
 import { capitalised, inWords } from '../helpers/words.helper';
 
 const LAST_SECONDS = 3;
-
-const strokesOf = (block) => `${STROKE_LABELS[block.stroke]}s`;
 
 const amountOf = (type, amount) =>
   capitalised(type === 'timed' ? secondsInWords(amount) : inWords(amount));

@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { hasHits } from '../../domain/swing/summary';
 import { newRecordOf } from '../../stores/live.store';
 import { styles } from '../../styles/Session/hittingReadout.styles';
 import { SpeedFigure } from '../Figure';
@@ -36,7 +37,7 @@ function Verdict({ live, kind, showsSpeeds }) {
   if (live.phase === 'paused') return <Tag icon="pause">Paused</Tag>;
   if (!last) return <Note variant="titleMedium">Swing when you’re ready</Note>;
   if (showsSpeeds && newRecordOf(live) === last) return <Tag icon="trophy">New record!</Tag>;
-  if (kind === 'rally') return <Note variant="titleMedium">Keep it flowing</Note>;
+  if (!hasHits(kind)) return <Note variant="titleMedium">Keep it flowing</Note>;
   return last.hit ? (
     <Tag icon="tennis-ball">Thwock!</Tag>
   ) : (

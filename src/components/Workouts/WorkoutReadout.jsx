@@ -1,7 +1,6 @@
-import { STROKE_LABELS } from '../../constants/labels.constants';
 import { COUNTDOWN_SEC } from '../../constants/session.constants';
 import { stageOf } from '../../domain/workout/progress';
-import { countOf, formatClock } from '../../helpers/format.helper';
+import { countOf, formatClock, strokesOf } from '../../helpers/format.helper';
 import { BigReadout } from '../Session/BigReadout';
 import { Countdown } from '../Session/Countdown';
 
@@ -25,8 +24,8 @@ export function WorkoutReadout({ run }) {
     );
   }
 
-  const { stroke, type, target } = blocks[index];
-  const work = { heading: isPaused ? 'Paused' : `${STROKE_LABELS[stroke]}s`, isLit: !isPaused };
+  const { type, target } = blocks[index];
+  const work = { heading: isPaused ? 'Paused' : strokesOf(blocks[index]), isLit: !isPaused };
   if (type === 'reps') return <BigReadout {...work} value={reps[index]} caption={`of ${target}`} />;
   return (
     <BigReadout

@@ -1,11 +1,10 @@
-import { STROKE_LABELS } from '../../constants/labels.constants';
 import {
   countsAsFinished,
   overallShareOf,
   stageOf,
   workedSecOf,
 } from '../../domain/workout/progress';
-import { countOf, formatPercent } from '../../helpers/format.helper';
+import { countOf, formatPercent, strokesOf } from '../../helpers/format.helper';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
@@ -30,7 +29,7 @@ function resultTextOf(run, block, index) {
 
 function nextTextOf(run) {
   const next = run.blocks[stageOf(run).phase === 'work' ? run.index + 1 : run.index];
-  return next ? `Next: ${STROKE_LABELS[next.stroke]}s, ${targetTextOf(next)}` : 'Last block';
+  return next ? `Next: ${strokesOf(next)}, ${targetTextOf(next)}` : 'Last block';
 }
 
 export function WorkoutRun({ workout }) {

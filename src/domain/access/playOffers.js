@@ -3,11 +3,11 @@ import dayjs from 'dayjs';
 const ENDLESS_RECURRENCE = 1;
 const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
 
-/** Adds an ISO 8601 period, such as "P1M" or "P1W3D", `times` times over. */
-function addPeriod(at, period, times = 1) {
+/** Adds an ISO 8601 period, such as "P1M" or "P1W3D". */
+function addPeriod(at, period) {
   let moment = dayjs(at);
   for (const [, amount, unit] of period.matchAll(/(\d+)([DWMY])/g)) {
-    moment = moment.add(Number(amount) * times, PERIOD_UNITS[unit]);
+    moment = moment.add(Number(amount), PERIOD_UNITS[unit]);
   }
   return moment.valueOf();
 }

@@ -26,7 +26,7 @@ export function datesOf({ from, to }) {
 
 /** How many days, weeks or months reach from today back to `firstDate`, both included. */
 export function spanCountOf(unit, firstDate, today) {
-  const between = startOf(today, unit).diff(startOf(firstDate ?? today, unit), unit, true);
+  const between = startOf(today, unit).diff(startOf(firstDate, unit), unit, true);
   return Math.max(0, Math.round(between)) + 1;
 }
 

@@ -53,6 +53,9 @@ const ACTIONS = {
 const shoulderHeightFor = (hand) =>
   clamp(SHOULDER_HEIGHT_M, hand.y - 0.95 * ARM_REACH_M, hand.y + HAND_BELOW_SHOULDER_M);
 
+/** The factor on x that turns a right-hander's pose into this hand's. */
+export const mirrorOf = (playingHand) => (playingHand === 'left' ? -1 : 1);
+
 /** 1 on the forehand side and -1 on the backhand side. */
 function wingOf(stroke, shaftX) {
   if (changesSides(stroke)) return shaftX < 0 ? -1 : 1;
@@ -69,7 +72,7 @@ function keepClearOfBody(hand, shoulderHeight) {
 
 /** `shaftAtContact` is measured. `poseAt` takes the progress that phases.js gives. */
 export function createArmModel({ sport, stroke, hand }, shaftAtContact) {
-  const mirror = hand === 'left' ? -1 : 1;
+  const mirror = mirrorOf(hand);
   const wing = wingOf(stroke, shaftAtContact.x * mirror);
   const shot = shotOf(sport, stroke);
   const { shaft, size } = ACTIONS[shot.action];

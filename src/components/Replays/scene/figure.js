@@ -6,7 +6,7 @@ import {
   SphereGeometry,
   Vector3,
 } from 'three';
-import { ARM_REACH_M, SHOULDER_HALF_WIDTH_M } from '../../../domain/replay/armModel';
+import { ARM_REACH_M, mirrorOf, SHOULDER_HALF_WIDTH_M } from '../../../domain/replay/armModel';
 import { UP } from '../../../domain/replay/orientation';
 import { colors } from '../../../theme/colors';
 import { BOTH_SIDES, groupOf, solid } from './parts';
@@ -31,9 +31,7 @@ function jointBetween(from, to, lengthM, bendsToward) {
 function skeletonOf({ stance, hand: playingHand }, { shoulder, hand }) {
   const neck = stance.clone().setY(shoulder.y);
   const across = shoulder.clone().sub(neck);
-  const facing = UP.clone()
-    .cross(across)
-    .setLength(playingHand === 'left' ? -1 : 1);
+  const facing = UP.clone().cross(across).setLength(mirrorOf(playingHand));
   const down = UP.clone().negate();
 
   const hips = neck.clone().addScaledVector(down, TORSO_M).addScaledVector(facing, -0.08);
@@ -50,7 +48,7 @@ function skeletonOf({ stance, hand: playingHand }, { shoulder, hand }) {
   // The feet turn half as far as the shoulders, and leave the floor when the body stretches.
   const feetAcross = across
     .clone()
-    .add(new Vector3((playingHand === 'left' ? -1 : 1) * SHOULDER_HALF_WIDTH_M, 0, 0))
+    .add(new Vector3(mirrorOf(playingHand) * SHOULDER_HALF_WIDTH_M, 0, 0))
     .normalize();
   const legs = BOTH_SIDES.flatMap((side) => {
     const hip = hips.clone().addScaledVector(feetAcross, side * 0.07);
