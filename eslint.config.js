@@ -10,7 +10,7 @@ const LAYERS = [
   ['hooks'],
   ['session'],
   ['stores', 'reducers'],
-  ['database'],
+  ['database', 'storage'],
   ['helpers', 'constants', 'theme'],
   ['domain'],
 ].map((layer) => layer.map((folder) => `./src/${folder}`));
@@ -61,6 +61,33 @@ const hermesRules = {
   'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }],
 };
 
+const impure = 'domain/ is pure: hand it the time, the chance or the reading as an argument.';
+const READS_THE_CLOCK =
+  ':matches(NewExpression, CallExpression)[callee.name=/^(Date|dayjs)$/][arguments.length=0]';
+
+const domainRules = {
+  'no-restricted-imports': [
+    'error',
+    { patterns: [{ regex: '^(?!\\.|(d3-[a-z]+|dayjs|three|zod)$)', message: impure }] },
+  ],
+  'no-restricted-globals': [
+    ...hermesRules['no-restricted-globals'],
+    ...['performance', 'setTimeout', 'setInterval', 'require'].map((name) => ({
+      name,
+      message: impure,
+    })),
+  ],
+  'no-restricted-properties': [
+    ...hermesRules['no-restricted-properties'],
+    { object: 'Date', property: 'now', message: impure },
+    { object: 'Math', property: 'random', message: impure },
+  ],
+  'no-restricted-syntax': [
+    ...hermesRules['no-restricted-syntax'],
+    { selector: READS_THE_CLOCK, message: impure },
+  ],
+};
+
 module.exports = defineConfig([
   globalIgnores(['android', 'dist', 'coverage', '**/.expo']),
   expo,
@@ -83,6 +110,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/**', 'App.js', 'index.js'], rules: hermesRules },
+  { files: ['src/domain/**', 'src/reducers/**'], rules: domainRules },
   {
     files: ['scripts/**', 'test/**', '**/*.config.js'],
     languageOptions: { globals: globals.node },

@@ -4,7 +4,7 @@ import { SOUND_ASSETS } from '../assets/sounds';
 import { openDatabase } from '../src/database/connection';
 import { entitlementSchema } from '../src/domain/access/entitlement';
 import { settingsSchema } from '../src/domain/settings';
-import { createSavedObject } from '../src/helpers/savedObject.helper';
+import { createSavedObject } from '../src/storage/savedObject';
 import { createFakeReminders } from '../test/reminders.fake';
 import { createFakeBilling } from './billing.fake';
 import { createFakeMicrophone } from './microphone.fake';

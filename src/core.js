@@ -1,5 +1,5 @@
 import { openDatabase } from './database/connection';
-import { createSaver } from './helpers/saver.helper';
+import { createSaver } from './storage/saver';
 import { openAllowanceStore } from './stores/allowance.store';
 import { openEntitlementStore } from './stores/entitlement.store';
 import { createNoticeStore } from './stores/notice.store';

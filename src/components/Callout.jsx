@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { styles } from '../styles/callout.styles';
+import { styles } from '../styles/display.styles';
 import { ActionButton } from './ActionButton';
 import { Fill, Row } from './Row';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { styles } from '../styles/choices.styles';
+import { styles } from '../styles/controls.styles';
 import { Note } from './Note';
 import { Tappable } from './Tappable';
 

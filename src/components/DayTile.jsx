@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { countOf, formatDate } from '../helpers/format.helper';
-import { styles } from '../styles/dayTile.styles';
+import { styles } from '../styles/goal.styles';
 import { colors } from '../theme';
 
 const FILLS = { practised: colors.ballPale, met: colors.ball, doubled: colors.ballRich };

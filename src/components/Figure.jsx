@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper';
 import { SPEED_LABELS, UNIT_LABELS } from '../constants/labels.constants';
 import { formatSpeedNumber } from '../helpers/format.helper';
 import { useSettings } from '../hooks/useSettings';
-import { styles } from '../styles/figure.styles';
+import { styles } from '../styles/display.styles';
 import { Note } from './Note';
 import { Fill } from './Row';
 

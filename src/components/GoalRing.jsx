@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { Text } from 'react-native-paper';
 import { countOf } from '../helpers/format.helper';
-import { styles } from '../styles/goalRing.styles';
+import { styles } from '../styles/goal.styles';
 import { colors } from '../theme';
 
 export function GoalRing({ swings, goal }) {

@@ -1,5 +1,5 @@
 import { IconButton, useTheme } from 'react-native-paper';
-import { styles } from '../styles/iconAction.styles';
+import { styles } from '../styles/controls.styles';
 
 /** Paper's icon button at a thumb's size. */
 export function IconAction({ label, ...props }) {
@@ -7,7 +7,7 @@ export function IconAction({ label, ...props }) {
     <IconButton
       accessibilityLabel={label}
       iconColor={useTheme().colors.onSurface}
-      style={styles.button}
+      style={styles.iconButton}
       {...props}
     />
   );

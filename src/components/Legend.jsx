@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { styles } from '../styles/legend.styles';
+import { styles } from '../styles/display.styles';
 import { Note } from './Note';
 import { Row } from './Row';
 
@@ -8,7 +8,7 @@ export function Legend({ entries }) {
   return (
     <Row style={styles.legend}>
       {Object.entries(entries).map(([label, backgroundColor]) => (
-        <View key={label} style={styles.entry}>
+        <View key={label} style={styles.legendEntry}>
           <View style={[styles.swatch, { backgroundColor }]} />
           <Note variant="bodySmall">{label}</Note>
         </View>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { styles } from '../styles/listRow.styles';
+import { styles } from '../styles/layout.styles';
 import { Note } from './Note';
 import { Fill } from './Row';
 import { Tappable } from './Tappable';
@@ -10,10 +10,10 @@ export function ListRow({ left, title, detail, right, action, onPress, ...props 
   const Body = onPress ? Tappable : View;
 
   return (
-    <View style={styles.row}>
+    <View style={styles.listRow}>
       <Body
         accessible
-        style={[styles.body, action && styles.beforeAction]}
+        style={[styles.listRowBody, action && styles.beforeAction]}
         onPress={onPress}
         {...props}
       >
@@ -24,7 +24,7 @@ export function ListRow({ left, title, detail, right, action, onPress, ...props 
         </Fill>
         {right}
       </Body>
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={styles.listRowAction}>{action}</View>}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { styles } from '../styles/pagedList.styles';
+import { styles } from '../styles/layout.styles';
 import { Panel } from './Panel';
 import { QueryResult } from './QueryResult';
 

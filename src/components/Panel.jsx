@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { styles } from '../styles/panel.styles';
+import { styles } from '../styles/layout.styles';
 
 /** A rounded card. A `flush` one has no padding, for rows that run from edge to edge. */
 export function Panel({ title, flush = false, style, children }) {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text, useTheme } from 'react-native-paper';
-import { styles } from '../styles/placeholder.styles';
+import { styles } from '../styles/display.styles';
 import { ActionButton } from './ActionButton';
 import { Note } from './Note';
 
@@ -13,12 +13,12 @@ export function Placeholder({ icon, title, message, actionLabel, onAction }) {
       <View style={[styles.disc, { backgroundColor: theme.colors.surfaceVariant }]}>
         <Icon source={icon} size={34} color={theme.colors.primary} />
       </View>
-      <Text variant="titleLarge" style={styles.title}>
+      <Text variant="titleLarge" style={styles.placeholderTitle}>
         {title}
       </Text>
       {message && <Note centered>{message}</Note>}
       {onAction && (
-        <ActionButton style={styles.action} onPress={onAction}>
+        <ActionButton style={styles.placeholderAction} onPress={onAction}>
           {actionLabel}
         </ActionButton>
       )}

@@ -1,7 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { styles } from '../styles/rowGroup.styles';
+import { styles } from '../styles/layout.styles';
 import { Note } from './Note';
 import { Panel } from './Panel';
 
@@ -10,7 +10,7 @@ export function RowGroup({ title, children }) {
   return (
     <View style={styles.group}>
       {title && (
-        <Note variant="titleSmall" role="heading" style={styles.title}>
+        <Note variant="titleSmall" role="heading" style={styles.groupTitle}>
           {title}
         </Note>
       )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../styles/screen.styles';
+import { styles } from '../styles/layout.styles';
 import { Fill } from './Row';
 
 /** The ground of every screen, clear of the system bars. The tab bar keeps a tab's foot clear. */

@@ -3,7 +3,7 @@ import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Modal, Portal, Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCoversScreen } from '../hooks/useCoversScreen';
-import { styles } from '../styles/sheet.styles';
+import { styles } from '../styles/layout.styles';
 import { IconAction } from './IconAction';
 import { Fill, Row } from './Row';
 import { ScreenBody, ScreenFooter } from './Screen';
@@ -33,7 +33,7 @@ export function Sheet({ title, holdsTyping = false, footer, onDismiss, children 
             style={styles.modal}
             contentContainerStyle={[styles.sheet, surface]}
           >
-            <Row style={styles.header}>
+            <Row style={styles.sheetHeader}>
               <Fill>
                 <Text variant="headlineSmall" role="heading">
                   {title}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { SPORT_LABELS } from '../constants/labels.constants';
-import { styles } from '../styles/sportIcon.styles';
+import { styles } from '../styles/display.styles';
 import { colors } from '../theme';
 import { RacketGlyph } from './RacketGlyph';
 
@@ -12,7 +12,7 @@ export function SportIcon({ sport }) {
     <View
       role="img"
       aria-label={SPORT_LABELS[sport]}
-      style={[styles.tile, { backgroundColor: ground }]}
+      style={[styles.sportTile, { backgroundColor: ground }]}
     >
       <RacketGlyph sport={sport} size={30} color={colors.white} ground={ground} />
     </View>

@@ -2,14 +2,14 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SPORT_LABELS } from '../constants/labels.constants';
 import { SPORT_IDS } from '../domain/sports';
-import { styles } from '../styles/sportPicker.styles';
+import { styles } from '../styles/controls.styles';
 import { colors } from '../theme';
 import { RacketGlyph } from './RacketGlyph';
 import { Tappable } from './Tappable';
 
 export function SportPicker({ value, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Sport" style={styles.picker}>
+    <View role="radiogroup" aria-label="Sport" style={styles.sports}>
       {SPORT_IDS.map((sport) => {
         const isChosen = sport === value;
         const ground = isChosen ? colors.court[sport] : colors.white;

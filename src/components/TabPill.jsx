@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ROUTES } from '../constants/routes.constants';
 import { useWidth } from '../hooks/useWidth';
-import { styles } from '../styles/tabPill.styles';
+import { styles } from '../styles/navigation.styles';
 import { colors, space } from '../theme';
 import { Tappable } from './Tappable';
 

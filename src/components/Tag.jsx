@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { styles } from '../styles/tag.styles';
+import { styles } from '../styles/display.styles';
 import { colors } from '../theme';
 
 /** A short label on the accent colour. */
@@ -8,7 +8,7 @@ export function Tag({ icon, children }) {
   return (
     <View style={styles.tag}>
       <Icon source={icon} size={16} color={colors.charcoal} />
-      <Text variant="labelMedium" style={styles.text}>
+      <Text variant="labelMedium" style={styles.tagText}>
         {children}
       </Text>
     </View>

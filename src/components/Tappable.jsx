@@ -1,5 +1,5 @@
 import { Pressable } from 'react-native';
-import { styles } from '../styles/tappable.styles';
+import { styles } from '../styles/controls.styles';
 
 /** A button of any shape that dims while it is pressed or disabled. */
 export function Tappable({ style, disabled, ...props }) {

@@ -1,6 +1,6 @@
 import { Text } from 'react-native-paper';
 import { useLeave } from '../hooks/useLeave';
-import { styles } from '../styles/topBar.styles';
+import { styles } from '../styles/navigation.styles';
 import { IconAction } from './IconAction';
 import { Row } from './Row';
 

@@ -1,7 +1,7 @@
-import { useClockUpkeep } from '../hooks/useClockUpkeep';
-import { useEntitlementUpkeep } from '../hooks/useEntitlementUpkeep';
-import { useGoalUpkeep } from '../hooks/useGoalUpkeep';
-import { useReminderUpkeep } from '../hooks/useReminderUpkeep';
+import { useClockUpkeep } from '../hooks/upkeep/useClockUpkeep';
+import { useEntitlementUpkeep } from '../hooks/upkeep/useEntitlementUpkeep';
+import { useGoalUpkeep } from '../hooks/upkeep/useGoalUpkeep';
+import { useReminderUpkeep } from '../hooks/upkeep/useReminderUpkeep';
 
 /** Keeps the app in step with the phone, whichever screen is open. It draws nothing. */
 export function Upkeep() {

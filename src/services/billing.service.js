@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { BillingError, PRODUCT_IDS } from '../domain/access/entitlement';
 import { chooseOffer } from '../domain/access/playOffers';
 import { entitlementFrom, isPaid } from '../domain/access/playPurchases';
-import { createSavedObject } from '../helpers/savedObject.helper';
+import { createSavedObject } from '../storage/savedObject';
 
 const OK = 0;
 const USER_CANCELED = 1;

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { FAILURES } from '../constants/failures.constants';
 import { selectDemoUse } from '../database/sessions.sql';
 import { allowanceAfter, allowanceSchema, spendOne } from '../domain/access/allowance';
-import { createSavedObject } from '../helpers/savedObject.helper';
+import { createSavedObject } from '../storage/savedObject';
 
 export async function openAllowanceStore({ services, database, save }) {
   const saved = createSavedObject(services, 'allowance', allowanceSchema);

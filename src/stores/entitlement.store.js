@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { FAILURES } from '../constants/failures.constants';
 import { BillingError, entitlementSchema } from '../domain/access/entitlement';
 import { orAfter } from '../helpers/async.helper';
-import { createSavedObject } from '../helpers/savedObject.helper';
+import { createSavedObject } from '../storage/savedObject';
 
 export const STORE_PATIENCE_MS = 10_000;
 

@@ -4,7 +4,7 @@ import { selectDaySwings } from '../database/days.sql';
 import { dateOf } from '../domain/progress/dates';
 import { planReminder, reminderLogSchema } from '../domain/progress/reminder';
 import { createQueue } from '../helpers/async.helper';
-import { createSavedObject } from '../helpers/savedObject.helper';
+import { createSavedObject } from '../storage/savedObject';
 import { currentSettings } from './current';
 
 export async function openReminderStore(core) {

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { FAILURES } from '../constants/failures.constants';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
-import { createSavedObject } from '../helpers/savedObject.helper';
+import { createSavedObject } from '../storage/savedObject';
 
 export async function openSettingsStore({ services, save }) {
   const saved = createSavedObject(services, 'settings', settingsSchema);

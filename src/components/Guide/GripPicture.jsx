@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { styles } from '../../styles/Guide/gripPicture.styles';
+import { styles } from '../../styles/settings.styles';
 import { colors } from '../../theme';
 
 const FINGERS_X = [46, 60, 74, 88];
@@ -12,7 +12,7 @@ export function GripPicture() {
       accessible
       role="img"
       aria-label="A hand holds the phone like a racket’s handle, with its top edge toward the tip"
-      style={styles.picture}
+      style={styles.gripPicture}
     >
       <Svg width="100%" height={104} viewBox="0 0 320 112">
         <G stroke={colors.silver} fill="none">

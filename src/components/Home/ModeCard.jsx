@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { styles } from '../../styles/Home/modeCard.styles';
+import { styles } from '../../styles/home.styles';
 import { colors } from '../../theme';
 import { Note } from '../Note';
 import { RacketGlyph } from '../RacketGlyph';
@@ -10,7 +10,7 @@ import { Tappable } from '../Tappable';
 
 export function MainModeCard({ sport, title, detail, isLocked, ...props }) {
   return (
-    <Tappable aria-label={title} accessibilityHint={detail} style={styles.main} {...props}>
+    <Tappable aria-label={title} accessibilityHint={detail} style={styles.mainCard} {...props}>
       <RacketGlyph sport={sport} size={52} color={colors.charcoal} ground={colors.ball} />
       <Fill>
         <Text variant="headlineSmall">{title}</Text>
@@ -26,7 +26,7 @@ export function MainModeCard({ sport, title, detail, isLocked, ...props }) {
 export function ModeCard({ icon, title, detail, isLocked, ...props }) {
   return (
     <Tappable aria-label={title} accessibilityHint={detail} style={styles.card} {...props}>
-      <View style={styles.top}>
+      <View style={styles.cardTop}>
         <Icon source={icon} size={30} />
         {isLocked && <LockedTag />}
       </View>

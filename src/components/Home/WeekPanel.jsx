@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { datesOf, spanOf } from '../../domain/progress/periods';
 import { useDaysQuery } from '../../hooks/queries/useDaysQuery';
 import { useToday } from '../../hooks/useToday';
-import { styles } from '../../styles/Home/weekPanel.styles';
+import { styles } from '../../styles/home.styles';
 import { TOUCH_TARGET } from '../../theme';
 import { dayTextOf, DayTile } from '../DayTile';
 import { Panel } from '../Panel';

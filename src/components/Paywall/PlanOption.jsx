@@ -1,6 +1,6 @@
 import { PLAN_LABELS } from '../../constants/labels.constants';
 import { RENEWAL_UNITS } from '../../domain/access/playPurchases';
-import { styles } from '../../styles/Paywall/planOption.styles';
+import { styles } from '../../styles/paywall.styles';
 import { ListRow } from '../ListRow';
 import { Panel } from '../Panel';
 import { RadioMark } from '../RadioMark';

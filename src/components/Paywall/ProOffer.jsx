@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useEntitlement } from '../../hooks/useAccess';
 import { PENDING_MESSAGE, useBilling } from '../../hooks/useBilling';
-import { styles } from '../../styles/Paywall/proOffer.styles';
+import { styles } from '../../styles/paywall.styles';
 import { ActionButton } from '../ActionButton';
 import { IconLine } from '../IconLine';
 import { ScreenBody } from '../Screen';

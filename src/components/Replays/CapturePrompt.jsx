@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
-import { styles } from '../../styles/Replays/capturePrompt.styles';
+import { styles } from '../../styles/replays.styles';
 import { colors } from '../../theme';
 import { Note } from '../Note';
 

@@ -3,7 +3,7 @@ import { SESSION_LABELS, STROKE_LABELS } from '../../constants/labels.constants'
 import { countOf } from '../../helpers/format.helper';
 import { useAccess, useAllowance } from '../../hooks/useAccess';
 import { PATIENCE_SEC } from '../../session/captureSession';
-import { styles } from '../../styles/Replays/captureSetup.styles';
+import { styles } from '../../styles/replays.styles';
 import { colors } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';

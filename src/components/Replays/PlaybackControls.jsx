@@ -1,6 +1,6 @@
 import { Text } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { styles } from '../../styles/Replays/playbackControls.styles';
+import { styles } from '../../styles/replays.styles';
 import { colors } from '../../theme';
 import { Choices } from '../Choices';
 import { IconAction } from '../IconAction';

@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Icon, Text } from 'react-native-paper';
-import { styles } from '../../styles/Replays/replayKey.styles';
+import { styles } from '../../styles/replays.styles';
 import { colors } from '../../theme';
 import { IconLine } from '../IconLine';
 import { Note } from '../Note';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useCore } from '../../hooks/useCore';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
-import { styles } from '../../styles/Replays/replayStage.styles';
+import { styles } from '../../styles/replays.styles';
 import { CrashBoundary } from '../CrashBoundary';
 import { Placeholder } from '../Placeholder';
 import { ReplayCanvas } from './ReplayCanvas';

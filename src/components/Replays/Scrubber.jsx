@@ -6,7 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { useWidth } from '../../hooks/useWidth';
-import { styles } from '../../styles/Replays/scrubber.styles';
+import { styles } from '../../styles/replays.styles';
 import { colors, TOUCH_TARGET } from '../../theme';
 
 // The play and speed buttons beside it, with their margins.

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { styles } from '../../styles/Session/bigReadout.styles';
+import { styles } from '../../styles/session.styles';
 import { Note } from '../Note';
 
 /** A number that reads from two metres, with a heading above it and a caption below. */

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import { hasHits } from '../../domain/swing/summary';
 import { newRecordOf } from '../../stores/live.store';
-import { styles } from '../../styles/Session/hittingReadout.styles';
+import { styles } from '../../styles/session.styles';
 import { SpeedFigure } from '../Figure';
 import { Note } from '../Note';
 import { Panel } from '../Panel';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { useTouchGuard } from '../../hooks/useTouchGuard';
-import { styles } from '../../styles/Session/sessionControls.styles';
+import { styles } from '../../styles/session.styles';
 import { colors } from '../../theme';
 import { Note } from '../Note';
 import { Tappable } from '../Tappable';
@@ -19,7 +19,7 @@ export function SessionControls({ session, controls, hasHint = true }) {
             <Tappable
               key={label}
               aria-label={label}
-              style={[styles.control, isMain && styles.main]}
+              style={[styles.control, isMain && styles.mainControl]}
               {...guard(action)}
             >
               <Icon source={icon} size={22} color={color} />

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useAccess } from '../../hooks/useAccess';
 import { useGate } from '../../hooks/useGate';
-import { styles } from '../../styles/Settings/settingRows.styles';
+import { styles } from '../../styles/settings.styles';
 import { Chevron, ListRow } from '../ListRow';
 import { LockedTag } from '../Tag';
 

@@ -4,7 +4,7 @@ import { MAX_TAKE_MS } from '../../domain/sound/onset';
 import { nameSchema } from '../../domain/typedInput';
 import { useLinks } from '../../hooks/useLinks';
 import { useRecorder } from '../../hooks/useRecorder';
-import { styles } from '../../styles/Sounds/recorder.styles';
+import { styles } from '../../styles/settings.styles';
 import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';
 import { Note } from '../Note';

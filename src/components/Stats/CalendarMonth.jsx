@@ -4,7 +4,7 @@ import { range } from '../../domain/math';
 import { datesOf, weekdayOf } from '../../domain/progress/periods';
 import { countOf } from '../../helpers/format.helper';
 import { useDaysQuery } from '../../hooks/queries/useDaysQuery';
-import { styles } from '../../styles/Stats/calendarMonth.styles';
+import { styles } from '../../styles/stats.styles';
 import { dayTextOf, DayTile } from '../DayTile';
 import { Note } from '../Note';
 import { QueryResult } from '../QueryResult';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { range } from '../../domain/math';
 import { formatCount } from '../../helpers/format.helper';
-import { styles } from '../../styles/Stats/chartFrame.styles';
+import { styles } from '../../styles/stats.styles';
 import { colors, fonts, radius } from '../../theme';
 import { Note } from '../Note';
 import { Tappable } from '../Tappable';

@@ -3,7 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useGate } from '../../hooks/useGate';
-import { styles } from '../../styles/Stats/lockedGraphs.styles';
+import { styles } from '../../styles/stats.styles';
 import { colors } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { Note } from '../Note';

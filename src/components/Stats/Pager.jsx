@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { clamp, range } from '../../domain/math';
 import { useWidth } from '../../hooks/useWidth';
-import { styles } from '../../styles/Stats/pager.styles';
+import { styles } from '../../styles/stats.styles';
 import { space } from '../../theme';
 import { IconAction } from '../IconAction';
 
@@ -28,14 +28,14 @@ export function Pager({ page, pageCount, title, onPage, children }) {
 
   return (
     <View onLayout={onLayout}>
-      <View style={styles.header}>
+      <View style={styles.pagerHeader}>
         <IconAction
           icon="chevron-left"
           label="Earlier"
           disabled={page >= pageCount - 1}
           onPress={() => onPage(page + 1)}
         />
-        <Text variant="titleSmall" style={styles.title}>
+        <Text variant="titleSmall" style={styles.pagerTitle}>
           {title}
         </Text>
         <IconAction

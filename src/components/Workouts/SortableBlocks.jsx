@@ -7,7 +7,7 @@ import { STROKE_LABELS } from '../../constants/labels.constants';
 import { clamp } from '../../domain/math';
 import { moveBlock } from '../../domain/workout/workout';
 import { useDragToReorder } from '../../hooks/useDragToReorder';
-import { styles } from '../../styles/Workouts/sortableBlocks.styles';
+import { styles } from '../../styles/workouts.styles';
 import { colors, space } from '../../theme';
 import { IconAction } from '../IconAction';
 import { Note } from '../Note';
@@ -39,7 +39,7 @@ function BlockRow({ block, index, rowHeight, reorder, onEdit, onRemove, onStep }
   });
 
   return (
-    <Animated.View style={[styles.row, { height: rowHeight - space.sm }, position]}>
+    <Animated.View style={[styles.block, { height: rowHeight - space.sm }, position]}>
       <GestureDetector gesture={gestureFor(id)}>
         <View testID={`handle-${index + 1}`} aria-hidden collapsable={false} style={styles.handle}>
           <Icon source="drag" size={26} color={colors.grey} />
@@ -51,7 +51,7 @@ function BlockRow({ block, index, rowHeight, reorder, onEdit, onRemove, onStep }
         onAccessibilityAction={({ nativeEvent }) =>
           onStep(nativeEvent.actionName === 'moveUp' ? -1 : 1)
         }
-        style={styles.text}
+        style={styles.blockText}
         onPress={onEdit}
       >
         <Text variant="titleMedium">{title}</Text>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { ROUTES } from '../../constants/routes.constants';
-import { styles } from '../../styles/Workouts/workoutRow.styles';
+import { styles } from '../../styles/workouts.styles';
 import { colors } from '../../theme';
 import { Chevron, ListRow } from '../ListRow';
 import { lengthTextOf } from './workoutText';

@@ -16,7 +16,7 @@ import { useAccess, useIsAwaitingRenewal } from '../../hooks/useAccess';
 import { useFirstGuide } from '../../hooks/useFirstGuide';
 import { useGate } from '../../hooks/useGate';
 import { useSettings } from '../../hooks/useSettings';
-import { styles } from '../../styles/Home/homeScreen.styles';
+import { styles } from '../../styles/home.styles';
 
 export function HomeScreen({ navigation }) {
   const { settings, change } = useSettings();

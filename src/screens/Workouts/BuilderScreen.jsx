@@ -18,7 +18,7 @@ import { durationSecOf, MAX_BLOCKS } from '../../domain/workout/workout';
 import { countOf, formatClock } from '../../helpers/format.helper';
 import { useSettings } from '../../hooks/useSettings';
 import { useWorkoutDraft } from '../../hooks/useWorkoutDraft';
-import { styles } from '../../styles/Workouts/builderScreen.styles';
+import { styles } from '../../styles/workouts.styles';
 
 export function BuilderScreen({ route, navigation }) {
   const start = route.params.draft;
