@@ -3,7 +3,7 @@ import { insertSwing } from '../src/database/swings.sql';
 import { range } from '../src/domain/math';
 import { addDays, dateOf, momentOf } from '../src/domain/progress/dates';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { SPORT_IDS, STROKES } from '../src/domain/sports';
+import { SPORT_IDS, strokesIn } from '../src/domain/sports';
 import { ballSpeedOf, headSpeedOf, hitAngVelOf, isClipped } from '../src/domain/swing/speed';
 import { BUILT_IN_WORKOUTS } from '../src/domain/workout/builtInWorkouts';
 import { seededRandom } from './seededRandom';
@@ -17,7 +17,7 @@ const STROKE_MIX = [
   'backhand',
   'backhand',
   'serve',
-  ...STROKES,
+  ...strokesIn('tennis'),
 ];
 
 export function sampleSwing({
@@ -27,7 +27,7 @@ export function sampleSwing({
   stroke = 'forehand',
   peakAngVel = 20,
 }) {
-  const headSpeedMs = headSpeedOf(peakAngVel, sport);
+  const headSpeedMps = headSpeedOf(peakAngVel, sport);
   return {
     id,
     sport,
@@ -35,8 +35,8 @@ export function sampleSwing({
     at,
     date: dateOf(at),
     peakAngVel,
-    headSpeedMs,
-    ballSpeedMs: ballSpeedOf(headSpeedMs, sport),
+    headSpeedMps,
+    ballSpeedMps: ballSpeedOf(headSpeedMps, sport),
     saturated: isClipped(peakAngVel, RANGE_RAD_S),
     hit: peakAngVel >= hitAngVelOf({ ...DEFAULT_SETTINGS, sport }),
   };

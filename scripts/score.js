@@ -2,19 +2,23 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
-import { STROKES } from '../src/domain/sports';
+import { mirrored, turnedOver } from '../dev/motion/motion';
+import { AUTO, isTouchStroke } from '../src/domain/sports';
 import { bareRuleSwingsIn } from './recordings/bareRule';
 import { readRecording, readText, reportingMistakes, UsageError } from './recordings/commandLine';
 import { swingsIn } from './recordings/headlessSession';
-import { scoreOf } from './recordings/scoring';
+import { missesOf } from './recordings/limits';
+import { countScoresOf, namedRightOf } from './recordings/scoring';
 import { printTable } from './table';
+
+// What Auto should call a file's strokes in tennis. It cannot tell the others.
+const NAMES = { forehand: 'forehand', backhand: 'backhand', serve: 'serve', overhead: 'serve' };
 
 const manifestSchema = z.object({
   recordings: z.array(
     z.object({
       file: z.string(),
-      // Only volleys and dinks have rules of their own, so any other label plays as a forehand.
-      stroke: z.enum(STROKES).catch('forehand'),
+      stroke: z.string().default('none'),
       modelLabelledPeaksMs: z.array(z.number()).default([]),
     }),
   ),
@@ -29,30 +33,51 @@ function readManifest(file) {
   }
 }
 
-async function playSet(manifestFile) {
-  const results = [];
-  for (const { file, stroke, modelLabelledPeaksMs: labelsMs } of readManifest(manifestFile)
-    .recordings) {
-    const samples = readRecording(path.join(path.dirname(manifestFile), file));
-    results.push({
-      bare: { labelsMs, swings: bareRuleSwingsIn(samples) },
-      ours: { labelsMs, swings: await swingsIn(samples, { stroke }) },
-    });
-  }
-  return results;
+async function playFile(folder, { file, stroke, modelLabelledPeaksMs: labelsMs }) {
+  const samples = readRecording(path.join(folder, file));
+  const pick = isTouchStroke(stroke) ? stroke : AUTO;
+  const resultOf = (swings) => ({ labelsMs, name: NAMES[stroke], samples, swings });
+
+  return {
+    bare: resultOf(bareRuleSwingsIn(samples)),
+    ours: resultOf(await swingsIn(samples, { pick })),
+    mirrored: resultOf(await swingsIn(samples.map(mirrored), { pick, settings: { hand: 'left' } })),
+    turnedOver: resultOf(await swingsIn(samples.map(turnedOver), { pick })),
+  };
 }
 
-function printScores(title, results) {
-  const bare = scoreOf(results.map((result) => result.bare));
-  const ours = scoreOf(results.map((result) => result.ours));
+function scoresOf(files) {
+  const resultsOf = (play) => files.map((file) => file[play]);
+  return {
+    bare: countScoresOf(resultsOf('bare')),
+    ours: {
+      ...countScoresOf(resultsOf('ours')),
+      'Named right, %': namedRightOf(resultsOf('ours')),
+      'Named right when mirrored, %': namedRightOf(resultsOf('mirrored')),
+      'Named right with the screen turned over, %': namedRightOf(resultsOf('turnedOver')),
+    },
+  };
+}
+
+const textOf = (score) => (score === undefined ? '-' : Number(score.toFixed(1)));
+
+function report(set, files) {
+  const { bare, ours } = scoresOf(files);
   console.log();
   printTable(
-    Object.keys(ours).map((measure) => ({
-      [`[${title}]`]: measure,
-      'Bare rule': bare[measure],
-      Thwock: ours[measure],
-    })),
+    Object.keys(ours)
+      .filter((measure) => ours[measure] !== undefined)
+      .map((measure) => ({
+        [`[${set}]`]: measure,
+        'Bare rule': textOf(bare[measure]),
+        Thwock: textOf(ours[measure]),
+      })),
   );
+
+  for (const miss of missesOf(set, ours)) {
+    console.error(miss);
+    process.exitCode = 1;
+  }
 }
 
 reportingMistakes(async () => {
@@ -70,9 +95,13 @@ reportingMistakes(async () => {
 
   const all = [];
   for (const manifest of manifests) {
-    const results = await playSet(manifest);
-    printScores(path.basename(path.dirname(manifest)), results);
-    all.push(...results);
+    const setFolder = path.resolve(path.dirname(manifest));
+    const files = [];
+    for (const recording of readManifest(manifest).recordings) {
+      files.push(await playFile(setFolder, recording));
+    }
+    report(path.basename(setFolder), files);
+    all.push(...files);
   }
-  printScores('all', all);
+  report('all', all);
 });

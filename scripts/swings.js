@@ -1,13 +1,14 @@
 import { parseArgs } from 'node:util';
-import { SPORT_IDS, STROKES } from '../src/domain/sports';
+import { COMMON_RANGE_RAD_S } from '../dev/motion/motion';
+import { AUTO, HANDS, picksIn, SPORT_IDS } from '../src/domain/sports';
 import { LEVELS } from '../src/domain/swing/levels';
-import { countOf, formatSpeed } from '../src/helpers/format.helper';
+import { countOf, formatSpeed, strokeNameOf } from '../src/helpers/format.helper';
 import { readRecording, reportingMistakes, UsageError } from './recordings/commandLine';
 import { swingsIn } from './recordings/headlessSession';
 import { printTable } from './table';
 
 const USAGE =
-  'Usage: npm run swings -- [--json] [--sport tennis] [--stroke forehand] [--level starter] [--range 34.9] FILE...';
+  'Usage: npm run swings -- [--json] [--sport tennis] [--stroke auto] [--hand right] [--level starter] [--range 34.9] FILE...';
 
 function readOptions() {
   const { values, positionals: files } = parseArgs({
@@ -15,9 +16,10 @@ function readOptions() {
     options: {
       json: { type: 'boolean', default: false },
       sport: { type: 'string', default: 'tennis' },
-      stroke: { type: 'string', default: 'forehand' },
+      stroke: { type: 'string', default: AUTO },
+      hand: { type: 'string', default: 'right' },
       level: { type: 'string', default: 'starter' },
-      range: { type: 'string', default: '34.9' },
+      range: { type: 'string', default: String(COMMON_RANGE_RAD_S) },
     },
   });
 
@@ -35,28 +37,34 @@ function readOptions() {
   }
   if (files.length === 0) throw new UsageError(USAGE);
 
-  const settings = { sport: oneOf('sport', SPORT_IDS), level: oneOf('level', LEVELS) };
+  const settings = {
+    sport: oneOf('sport', SPORT_IDS),
+    level: oneOf('level', LEVELS),
+    hand: oneOf('hand', HANDS),
+  };
   return {
     files,
     asJson: values.json,
-    session: { settings, stroke: oneOf('stroke', STROKES), rangeRadS },
+    session: { settings, pick: oneOf('stroke', picksIn(settings.sport)), rangeRadS },
   };
 }
 
-const JSON_FIELDS = [
-  'file',
-  'peakMs',
-  'countedMs',
-  'soundMs',
-  'peakAngVel',
-  'headSpeedMs',
-  'ballSpeedMs',
-  'saturated',
-  'hit',
-];
+const jsonOf = (file, swing) => ({
+  file,
+  ...swing.timing,
+  peakAngVel: swing.peakAngVel,
+  headSpeedMs: swing.headSpeedMps,
+  ballSpeedMs: swing.ballSpeedMps,
+  saturated: swing.saturated,
+  hit: swing.hit,
+  stroke: swing.stroke,
+  spin: swing.spin,
+  pathDeg: swing.pathDeg,
+  faceDeg: swing.faceDeg,
+});
 
 function printAsJson(file, swings) {
-  for (const swing of swings) console.log(JSON.stringify({ file, ...swing }, JSON_FIELDS));
+  for (const swing of swings) console.log(JSON.stringify(jsonOf(file, swing)));
 }
 
 function printAsTable(file, swings) {
@@ -67,12 +75,15 @@ function printAsTable(file, swings) {
   printTable(
     swings.map((swing, index) => ({
       swing: index + 1,
-      'sound ms': swing.hit ? Math.round(swing.soundMs) : 'silent',
-      'peak ms': Math.round(swing.peakMs),
-      'counted ms': Math.round(swing.countedMs),
+      stroke: strokeNameOf(swing),
+      'path °': Math.round(swing.pathDeg),
+      'face °': Math.round(swing.faceDeg),
+      'sound ms': swing.hit ? Math.round(swing.timing.soundMs) : 'silent',
+      'peak ms': Math.round(swing.timing.peakMs),
+      'counted ms': Math.round(swing.timing.countedMs),
       'rad/s': swing.peakAngVel.toFixed(1),
-      racket: formatSpeed(swing.headSpeedMs, swing.saturated, 'kmh'),
-      ball: formatSpeed(swing.ballSpeedMs, swing.saturated, 'kmh'),
+      racket: formatSpeed(swing, 'kmh', 'headSpeedMps'),
+      ball: formatSpeed(swing, 'kmh'),
     })),
   );
 }

@@ -1,96 +1,131 @@
+import { median, pairs } from 'd3-array';
 import Papa from 'papaparse';
-import { lengthOf } from '../../src/domain/math';
-import { turnRateAt } from '../../src/domain/replay/resample';
-import { scaled, upAfter } from './gravity';
+import { GRAVITY_MPS2 } from '../../src/domain/motion/samples';
+import { SLOWEST_STEP_MS } from '../../src/domain/motion/sensorWatch';
+import { lengthOf } from '../../src/domain/motion/vector';
 
-const TURN_COLUMNS = ['t_ms', 'gx', 'gy', 'gz'];
-const GRAVITY_COLUMNS = ['ax', 'ay', 'az'];
+const TURN_COLUMNS = ['gx', 'gy', 'gz'];
+const ACCELERATION_COLUMNS = ['ax', 'ay', 'az'];
+const HAND_COLUMNS = ['px', 'py', 'pz'];
+const NEEDED_COLUMNS = ['t_ms', ...TURN_COLUMNS];
+
 const MAX_RAD_S = 100;
-const STEP_LIMITS_MS = { min: 0.5, max: 250 };
-const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/;
+const SHORTEST_STEP_MS = 0.5;
+const NUMBERS = {
+  '.': /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/,
+  ',': /^[+-]?(\d+,?\d*|,\d+)(e[+-]?\d+)?$/,
+};
 
 export class RecordingError extends Error {}
 
 const badLine = (line, problem) => new RecordingError(`line ${line}: ${problem}`);
 
+/** The rows from the header on, each with its line. A title above the header is passed over. */
 function rowsOf(fileText) {
-  const text = fileText.replace(/\r\n?/g, '\n');
-  const { data, errors } = Papa.parse(text, {
-    // Empty rows would throw the guess off, but are kept below so that line numbers stay true.
-    delimiter: Papa.parse(text, { preview: 10, skipEmptyLines: 'greedy' }).meta.delimiter,
-    transform: (cell) => cell.trim().toLowerCase(),
+  const lines = fileText.toLowerCase().split(/\r\n?|\n/);
+  const titleLines = Math.max(
+    0,
+    lines.findIndex((line) => NEEDED_COLUMNS.every((column) => line.includes(column))),
+  );
+  const { data, errors } = Papa.parse(lines.slice(titleLines).join('\n'), {
+    // Empty rows and decimal commas would throw the guess off, so it goes by the header alone.
+    delimiter: Papa.parse(lines[titleLines]).meta.delimiter,
+    transform: (cell) => cell.trim(),
   });
-  if (errors.length > 0) throw badLine(errors[0].row + 1, errors[0].message);
+  if (errors.length > 0) throw badLine(titleLines + errors[0].row + 1, errors[0].message);
   return data
-    .map((cells, index) => ({ cells, line: index + 1 }))
+    .map((cells, index) => ({ cells, line: titleLines + index + 1 }))
     .filter(({ cells }) => cells.some(Boolean));
 }
 
-function sampleOf({ cells, line }, columns) {
+// A file has one decimal mark, so that 1,250 is never read two ways.
+function decimalMarkOf(rows, columns) {
+  const hasComma = ({ cells }) =>
+    TURN_COLUMNS.some((name) => cells[columns.indexOf(name)]?.includes(','));
+  return rows.some(hasComma) ? ',' : '.';
+}
+
+function sampleOf({ cells, line }, columns, mark) {
   const cellOf = (column) => cells[columns.indexOf(column)] ?? '';
-  const numberOf = (column) => {
-    if (NUMBER.test(cellOf(column))) return Number(cellOf(column));
-    throw badLine(line, `${column} is "${cellOf(column)}", but must be a number such as 1.25`);
-  };
+  function numberOf(column) {
+    if (NUMBERS[mark].test(cellOf(column))) return Number(cellOf(column).replace(mark, '.'));
+    throw badLine(
+      line,
+      `${column} is "${cellOf(column)}", but must be a number such as 1${mark}25`,
+    );
+  }
+  function vectorOf(names) {
+    const [x, y, z] = names.map(numberOf);
+    return { x, y, z };
+  }
+
   if (cells.slice(columns.length).some(Boolean)) {
     throw badLine(line, 'it has more values than the header has columns');
   }
-
-  const [tMs, x, y, z] = TURN_COLUMNS.map(numberOf);
-  if (lengthOf({ x, y, z }) > MAX_RAD_S) {
+  const sample = { tMs: numberOf('t_ms'), turn: vectorOf(TURN_COLUMNS) };
+  if (lengthOf(sample.turn) > MAX_RAD_S) {
     throw badLine(line, `it turns at over ${MAX_RAD_S} rad/s. Is the file in degrees?`);
   }
-  if (!GRAVITY_COLUMNS.every(cellOf)) return { tMs, x, y, z };
-
-  const [ax, ay, az] = GRAVITY_COLUMNS.map(numberOf);
-  return { tMs, x, y, z, acceleration: { x: ax, y: ay, z: az } };
+  if (ACCELERATION_COLUMNS.some(cellOf)) sample.acceleration = vectorOf(ACCELERATION_COLUMNS);
+  if (HAND_COLUMNS.every(cellOf)) sample.trueHand = vectorOf(HAND_COLUMNS);
+  return sample;
 }
 
-/** Reads the CSV format in docs/swing-detection.md. Throws a RecordingError that names the line. */
+function checkTimes(samples, rows) {
+  const stepsMs = pairs(samples, (before, after) => after.tMs - before.tMs);
+  const backwards = stepsMs.findIndex((stepMs) => stepMs < 0);
+  if (backwards >= 0) {
+    throw badLine(rows[backwards + 1].line, 't_ms is earlier than in the row before');
+  }
+
+  const stepMs = median(stepsMs.filter(Boolean));
+  if (stepMs < SHORTEST_STEP_MS || stepMs > SLOWEST_STEP_MS) {
+    throw badLine(
+      rows[1].line,
+      `samples are ${Number(stepMs.toPrecision(2))} ms apart, but must be ${SHORTEST_STEP_MS} to ${SLOWEST_STEP_MS}. Is t_ms in milliseconds?`,
+    );
+  }
+}
+
+function checkAccelerations(samples, rows) {
+  if (!samples.some((sample) => sample.acceleration)) return;
+  const lacking = samples.findIndex((sample) => !sample.acceleration);
+  if (lacking >= 0) {
+    throw badLine(rows[lacking].line, 'ax, ay and az are empty, but other rows have them');
+  }
+  if (median(samples, (sample) => lengthOf(sample.acceleration)) < GRAVITY_MPS2 / 3) {
+    throw badLine(
+      rows[0].line,
+      'ax, ay and az are too small to be m/s² with gravity. Is the file in g?',
+    );
+  }
+}
+
+/** Reads the CSV format in docs/recordings.md. Throws a RecordingError that names the line. */
 export function parseRecording(text) {
   const [header, ...rows] = rowsOf(text);
   if (!header) throw badLine(1, 'the file is empty');
-  if (TURN_COLUMNS.some((column) => header.cells.filter((cell) => cell === column).length !== 1)) {
+  const columns = header.cells;
+  if (NEEDED_COLUMNS.some((needed) => columns.filter((column) => column === needed).length !== 1)) {
     throw badLine(
       header.line,
-      `the first row must be UTF-8 text that names ${TURN_COLUMNS.join(', ')}, once each`,
+      `the header must be UTF-8 text that names ${NEEDED_COLUMNS.join(', ')}, once each`,
     );
   }
   if (rows.length === 0) throw badLine(header.line, 'no samples follow the header');
 
-  const samples = rows.map((row) => sampleOf(row, header.cells));
-  const backwards = samples.findIndex((sample, index) => sample.tMs < samples[index - 1]?.tMs);
-  if (backwards >= 0) throw badLine(rows[backwards].line, 't_ms is earlier than in the row before');
-
-  const steps = samples
-    .slice(1)
-    .map((sample, index) => sample.tMs - samples[index].tMs)
-    .filter(Boolean);
-  const stepMs = steps.sort((a, b) => a - b)[Math.floor(steps.length / 2)];
-  if (stepMs < STEP_LIMITS_MS.min || stepMs > STEP_LIMITS_MS.max) {
-    throw badLine(
-      rows[1].line,
-      `samples are ${stepMs.toPrecision(2)} ms apart. Is t_ms in milliseconds?`,
-    );
-  }
+  const mark = decimalMarkOf(rows, columns);
+  const samples = rows.map((row) => sampleOf(row, columns, mark));
+  checkTimes(samples, rows);
+  checkAccelerations(samples, rows);
   return samples;
 }
 
-// The accelerometer shows "up" only at rest, so work back from the first moment of rest.
-function startUpOf(samples) {
-  const restIndex = samples.findIndex((sample) => sample.acceleration && lengthOf(sample) < 0.3);
-  if (restIndex < 0) return undefined;
-
-  const { acceleration } = samples[restIndex];
-  let up = scaled(acceleration, 1 / lengthOf(acceleration));
-  for (let index = restIndex; index > 0; index -= 1) {
-    up = upAfter(up, samples[index], (samples[index - 1].tMs - samples[index].tMs) / 1000);
-  }
-  return up;
-}
-
-export const motionOfRecording = (samples) => ({
-  durationMs: samples.at(-1).tMs - samples[0].tMs,
-  startUp: startUpOf(samples),
-  at: (tMs) => turnRateAt(samples, samples[0].tMs + tMs),
-});
+export const csvOfSamples = (samples) =>
+  Papa.unparse({
+    fields: [...NEEDED_COLUMNS, ...ACCELERATION_COLUMNS],
+    data: samples.map(({ tMs, turn, acceleration }) => [
+      tMs,
+      ...[turn, acceleration].flatMap(({ x, y, z }) => [x, y, z]),
+    ]),
+  });

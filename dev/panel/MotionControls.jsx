@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { repeated } from '../motion/motion';
-import { motionOfRecording, parseRecording } from '../motion/recording';
+import { drop, raiseToRead, twirl } from '../motion/moves';
+import { motionOfRecording } from '../motion/playback';
+import { parseRecording } from '../motion/recording';
 import { dink, rally, saturatingWhip, slowPush, volley, whip } from '../motion/strokes';
 import { DevButton, DevSection } from './DevControls';
 
@@ -8,12 +10,17 @@ const MOTIONS = {
   'Slow push': () => slowPush(),
   Whip: () => whip(),
   Backhand: () => whip('backhand', 19),
+  Topspin: () => whip('topspin', 24),
+  Slice: () => whip('slice', 18),
   Serve: () => whip('serve', 27),
   'Underarm serve': () => whip('underarm', 20),
   Saturating: saturatingWhip,
   'Rally of 8': () => rally(8),
   '6 volleys': () => repeated(6, 1500, volley),
   '6 dinks': () => repeated(6, 2500, dink),
+  Twirl: twirl,
+  Drop: drop,
+  'Raise to read': raiseToRead,
 };
 
 /** Moves the simulated phone. Only a browser has one. */
@@ -41,8 +48,8 @@ export function MotionControls({ sensors, restartAfter }) {
   function changeSensor(state) {
     const configure = () =>
       sensors.configure({
-        isPresent: state !== 'Removed',
-        isStalled: state === 'Stalled',
+        missing: state === 'Removed' ? 'gyroscope' : null,
+        stalled: state === 'Stalled' ? 'gyroscope' : null,
         rateHz: state === 'Very slow' ? 5 : 200,
       });
     setSensor(state);

@@ -72,7 +72,7 @@ function controlsOf(page) {
       await dev(motion);
       await panel.getByText('Motion: Still').waitFor();
       // Controls answer only once the phone has been still for a moment.
-      await page.waitForTimeout(500);
+      await page.waitForTimeout(1600);
     },
   };
 }

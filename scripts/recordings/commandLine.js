@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
+import { hasOwnAcceleration, samplesOfRecording } from '../../dev/motion/playback';
 import { parseRecording, RecordingError } from '../../dev/motion/recording';
 
 const MAX_FILE_MB = 100;
@@ -23,7 +24,11 @@ export function readText(file) {
 
 export function readRecording(file) {
   try {
-    return parseRecording(readText(file));
+    const recording = parseRecording(readText(file));
+    if (!hasOwnAcceleration(recording)) {
+      console.error(`${file}: it has no acceleration, so names and paths are a modelled arm's`);
+    }
+    return samplesOfRecording(recording);
   } catch (error) {
     throw error instanceof RecordingError ? new UsageError(`${file}: ${error.message}`) : error;
   }

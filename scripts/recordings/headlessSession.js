@@ -1,48 +1,53 @@
+import { COMMON_RANGE_RAD_S, withinRange } from '../../dev/motion/motion';
+import { COUNTDOWN_SEC } from '../../src/constants/session.constants';
 import { openCore } from '../../src/core';
+import { AUTO } from '../../src/domain/sports';
 import { createEmitter } from '../../src/helpers/emitter.helper';
+import { hittingMode } from '../../src/session/modes/hittingMode';
 import { createSwingSession } from '../../src/session/swingSession';
+import { currentSettings } from '../../src/stores/current';
 import { createPhone } from '../../test/fakes/phone.fake';
 
-/**
- * The app's own swing session with no screen, on a phone whose gyroscope is `feed` and whose clock
- * follows the samples.
- */
+/** The app's own Free Hitting with no screen, on a phone whose clock follows the samples fed to it. */
 export async function openHeadlessSession({
   settings = {},
-  stroke = 'forehand',
-  rangeRadS = 34.9,
+  rangeRadS = COMMON_RANGE_RAD_S,
+  startMs = 0,
   services,
 } = {}) {
-  const samples = createEmitter();
-  let nowMs = 0;
+  const turns = createEmitter();
+  const accelerations = createEmitter();
+  let nowMs = startMs - COUNTDOWN_SEC * 1000;
   const phone = createPhone({
-    saved: { settings },
+    saved: { settings, entitlement: { isPro: true, lastCheckedAt: Date.now() } },
     clock: { now: Date.now, steadyMs: () => nowMs },
   });
-  const gyroscope = { rangeRadS: () => rangeRadS, subscribe: samples.subscribe };
-  const core = await openCore({ ...phone.services, gyroscope, ...services });
-
-  const session = createSwingSession(core, {
-    kind: 'free',
-    strokeAt: () => stroke,
-    onSwing: (swing) => session.count(swing),
+  phone.speech.engine.state = 'missing';
+  const core = await openCore({
+    ...phone.services,
+    gyroscope: { rangeRadS: () => rangeRadS, subscribe: turns.subscribe },
+    accelerometer: { subscribe: accelerations.subscribe },
+    ...services,
   });
-  await session.open();
-  session.pickStroke(stroke);
-  session.listen();
-  session.log.startPractice();
 
-  function feed(sample) {
-    nowMs = sample.tMs;
-    samples.emit(sample);
+  const session = createSwingSession(core, hittingMode('free', currentSettings(core)));
+  await session.open();
+
+  function feed({ tMs, turn, acceleration }) {
+    nowMs = tMs;
+    accelerations.emit({ tMs, x: acceleration.x, y: acceleration.y, z: acceleration.z });
+    turns.emit({ tMs, x: turn.x, y: turn.y, z: turn.z });
   }
 
   return { phone, session, feed };
 }
 
-export async function swingsIn(samples, options) {
-  const { session, feed } = await openHeadlessSession(options);
-  samples.forEach(feed);
-  await session.close();
+export async function swingsIn(samples, { pick = AUTO, ...options } = {}) {
+  const [first, ...rest] = withinRange(samples, options.rangeRadS);
+  const { session, feed } = await openHeadlessSession({ ...options, startMs: first.tMs });
+  feed(first);
+  session.pick(pick);
+  rest.forEach(feed);
+  session.close();
   return session.live.getState().swings;
 }

@@ -26,7 +26,7 @@ export function Figure({ label, value, unit, variant = 'displaySmall', centered 
 /** The ball's or the racket's speed for `swing`, or a dash while there is no swing. */
 export function SpeedFigure({
   swing,
-  field = 'ballSpeedMs',
+  field = 'ballSpeedMps',
   label = SPEED_LABELS[field],
   ...props
 }) {
@@ -35,7 +35,7 @@ export function SpeedFigure({
   return (
     <Figure
       label={label}
-      value={formatSpeedNumber(swing[field], swing.saturated, units)}
+      value={formatSpeedNumber(swing, units, field)}
       unit={UNIT_LABELS[units]}
       {...props}
     />

@@ -27,9 +27,7 @@ export function GoalPanel() {
               <Text variant="headlineSmall">
                 {swings >= goal ? 'Ring closed!' : `${formatCount(goal - swings)} to go`}
               </Text>
-              {showsSpeeds && record && (
-                <Note>Record {formatSpeed(record.ballSpeedMs, record.saturated, units)}</Note>
-              )}
+              {showsSpeeds && record && <Note>Record {formatSpeed(record, units)}</Note>}
             </Fill>
           </Row>
         )}

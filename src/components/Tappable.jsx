@@ -1,14 +1,18 @@
-import { Pressable } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { styles } from '../styles/controls.styles';
 
-/** A button of any shape that dims while it is pressed or disabled. */
-export function Tappable({ style, disabled, ...props }) {
+/** A button of any shape, with Android's ripple. */
+export function Tappable({ style, disabled, children, ...props }) {
   return (
-    <Pressable
+    // `borderless` keeps the ripple inside rounded corners. Paper takes exactly one child.
+    <TouchableRipple
+      borderless
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[style, disabled && styles.disabled]}
       {...props}
-    />
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }

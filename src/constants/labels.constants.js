@@ -1,4 +1,5 @@
 import { PRODUCT_IDS } from '../domain/access/entitlement';
+import { AUTO } from '../domain/sports';
 
 export const SPORT_LABELS = { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' };
 
@@ -8,7 +9,12 @@ export const STROKE_LABELS = {
   serve: 'Serve',
   volley: 'Volley',
   dink: 'Dink',
+  overhead: 'Overhead',
 };
+
+export const PICK_LABELS = { [AUTO]: 'Auto', ...STROKE_LABELS };
+
+export const SPIN_LABELS = { topspin: 'Topspin', flat: 'Flat', slice: 'Slice' };
 
 export const HAND_LABELS = { left: 'Left', right: 'Right' };
 
@@ -21,13 +27,6 @@ export const LEVEL_LABELS = {
 
 export const UNIT_LABELS = { kmh: 'km/h', mph: 'mph' };
 
-export const SPEED_LABELS = { ballSpeedMs: 'Ball speed', headSpeedMs: 'Racket speed' };
-
-export const SESSION_LABELS = {
-  free: 'Free Hitting',
-  rally: 'Rally',
-  workout: 'Workout',
-  analysis: 'Shot Analysis',
-};
+export const SPEED_LABELS = { ballSpeedMps: 'Ball speed', headSpeedMps: 'Racket speed' };
 
 export const PLAN_LABELS = { [PRODUCT_IDS.yearly]: 'Yearly', [PRODUCT_IDS.monthly]: 'Monthly' };

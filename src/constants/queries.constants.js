@@ -1,5 +1,5 @@
 export const KEYS = {
-  gyroscope: ['gyroscope'],
+  missingSensor: ['missingSensor'],
   daySwings: (date) => ['daySwings', date],
   totals: (today) => ['totals', today],
   records: ['records'],

@@ -1,4 +1,4 @@
-import { ballSpeedOf } from '../domain/swing/speed';
+import { speedsOf } from '../domain/swing/speed';
 import { sql } from './sql';
 
 // Graphs read the daily totals of the period in view, and never the swings themselves.
@@ -22,17 +22,11 @@ export async function selectSpeedTrend(db, { buckets }, sport) {
       ON date BETWEEN bucket.value ->> 'from' AND bucket.value ->> 'to' AND sport = ${sport}
     GROUP BY bucket.key ORDER BY bucket.key`);
 
-  const speedsOf = (headSpeedMs, saturated) => ({
-    headSpeedMs,
-    ballSpeedMs: ballSpeedOf(headSpeedMs, sport),
-    saturated,
-  });
-
   return rows.map(({ averageMps, bestMps, bestSaturatedMps }) => {
     if (bestMps === null) return null;
     return {
-      best: speedsOf(bestMps, bestSaturatedMps === bestMps),
-      average: speedsOf(averageMps, bestSaturatedMps !== null),
+      best: speedsOf(bestMps, sport, bestSaturatedMps === bestMps),
+      average: speedsOf(averageMps, sport, bestSaturatedMps !== null),
     };
   });
 }

@@ -1,13 +1,17 @@
 import { PAGE_SIZE, sql, withBooleans } from './sql';
 
-const toReplay = withBooleans('starred', 'saturated');
+const toReplay = ({ headSpeedMs, ballSpeedMs, ...row }) => ({
+  ...withBooleans('starred', 'saturated')(row),
+  headSpeedMps: headSpeedMs,
+  ballSpeedMps: ballSpeedMs,
+});
 
 export async function insertReplay(db, replay) {
   await db.run(sql`
     INSERT INTO replays (id, name, sport, stroke, hand, createdAt,
                          peakIndex, headSpeedMs, ballSpeedMs, saturated)
     VALUES (${replay.id}, ${replay.name}, ${replay.sport}, ${replay.stroke}, ${replay.hand},
-            ${replay.createdAt}, ${replay.peakIndex}, ${replay.headSpeedMs}, ${replay.ballSpeedMs},
+            ${replay.createdAt}, ${replay.peakIndex}, ${replay.headSpeedMps}, ${replay.ballSpeedMps},
             ${replay.saturated})`);
   await db.run(sql`
     INSERT INTO replaySamples (replayId, samples) VALUES (${replay.id}, ${replay.blob})`);

@@ -10,8 +10,9 @@ export const endSession = (db, { sessionId, at }) =>
   db.run(sql`UPDATE sessions SET endedAt = ${at} WHERE id = ${sessionId}`);
 
 export async function markWorkoutFinished(db, { sessionId, date }) {
-  await db.run(sql`UPDATE sessions SET finishedWorkout = 1 WHERE id = ${sessionId}`);
-  await db.run(sql`UPDATE days SET workouts = workouts + 1 WHERE date = ${date}`);
+  const { changes } = await db.run(sql`
+    UPDATE sessions SET finishedWorkout = 1 WHERE id = ${sessionId} AND NOT finishedWorkout`);
+  await db.run(sql`UPDATE days SET workouts = workouts + ${changes} WHERE date = ${date}`);
 }
 
 export const selectSessionPage = (db, cursor) =>

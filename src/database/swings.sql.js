@@ -12,10 +12,11 @@ async function addToSession(db, session, swing) {
     WHERE id = ${session.id}`);
   await db.run(sql`
     INSERT INTO swings (id, sessionNumber, sport, stroke, at, date,
-                        peakAngVel, headSpeedMs, ballSpeedMs, saturated, hit)
+                        peakAngVel, headSpeedMs, ballSpeedMs, saturated, hit,
+                        measuredStroke, spin, pathDeg, faceDeg)
     SELECT ${swing.id}, number, ${swing.sport}, ${swing.stroke}, ${swing.at}, ${swing.date},
-           ${swing.peakAngVel}, ${swing.headSpeedMs}, ${swing.ballSpeedMs}, ${swing.saturated},
-           ${swing.hit}
+           ${swing.peakAngVel}, ${swing.headSpeedMps}, ${swing.ballSpeedMps}, ${swing.saturated},
+           ${swing.hit}, ${swing.measuredStroke}, ${swing.spin}, ${swing.pathDeg}, ${swing.faceDeg}
     FROM sessions WHERE id = ${session.id}`);
   return { newSessions: changes };
 }
@@ -27,7 +28,7 @@ async function addToDay(db, swing, { goal, newSessions }) {
   await db.run(sql`
     INSERT INTO dayStrokes (date, sport, stroke, saturated, swings, headSpeedSumMs, bestHeadSpeedMs)
     VALUES (${swing.date}, ${swing.sport}, ${swing.stroke}, ${swing.saturated}, 1,
-            ${swing.headSpeedMs}, ${swing.headSpeedMs})
+            ${swing.headSpeedMps}, ${swing.headSpeedMps})
     ON CONFLICT DO UPDATE SET
       swings = swings + 1,
       headSpeedSumMs = headSpeedSumMs + excluded.headSpeedSumMs,
@@ -37,10 +38,10 @@ async function addToDay(db, swing, { goal, newSessions }) {
 const raiseRecord = (db, swing) =>
   db.run(sql`
     REPLACE INTO records (sport, date, headSpeedMs, ballSpeedMs, saturated)
-    SELECT ${swing.sport}, ${swing.date}, ${swing.headSpeedMs}, ${swing.ballSpeedMs},
+    SELECT ${swing.sport}, ${swing.date}, ${swing.headSpeedMps}, ${swing.ballSpeedMps},
            ${swing.saturated}
     WHERE NOT EXISTS (
-      SELECT 1 FROM records WHERE sport = ${swing.sport} AND headSpeedMs >= ${swing.headSpeedMs}
+      SELECT 1 FROM records WHERE sport = ${swing.sport} AND headSpeedMs >= ${swing.headSpeedMps}
     )`);
 
 /**
@@ -55,13 +56,15 @@ export async function insertSwing(db, { session, swing, goal }) {
 
 export async function selectSessionSwings(db, sessionNumber) {
   const rows = await db.all(sql`
-    SELECT headSpeedMs, ballSpeedMs, saturated, hit FROM swings
-    WHERE sessionNumber = ${sessionNumber} ORDER BY rowid`);
+    SELECT stroke, headSpeedMs AS headSpeedMps, ballSpeedMs AS ballSpeedMps, saturated, hit
+    FROM swings WHERE sessionNumber = ${sessionNumber} ORDER BY rowid`);
   return rows.map(withBooleans('saturated', 'hit'));
 }
 
 /** The fastest swing of each sport that has one, keyed by sport. */
 export async function selectRecords(db) {
-  const rows = await db.all(sql`SELECT * FROM records`);
+  const rows = await db.all(sql`
+    SELECT sport, date, headSpeedMs AS headSpeedMps, ballSpeedMs AS ballSpeedMps, saturated
+    FROM records`);
   return Object.fromEntries(rows.map(withBooleans('saturated')).map((row) => [row.sport, row]));
 }

@@ -7,6 +7,4 @@ export const lerp = (from, to, share) => from + (to - from) * share;
 /** [0, 1, ..., length - 1] */
 export const range = (length) => Array.from({ length }, (_, index) => index);
 
-export const lengthOf = ({ x, y, z }) => Math.sqrt(x * x + y * y + z * z);
-
-export const dot = (a, b) => a.x * b.x + a.y * b.y + a.z * b.z;
+export const degreesOf = (radians) => (radians * 180) / Math.PI;

@@ -1,20 +1,20 @@
 import dayjs from 'dayjs';
-import { STROKE_LABELS, UNIT_LABELS } from '../constants/labels.constants';
+import { SPIN_LABELS, STROKE_LABELS, UNIT_LABELS } from '../constants/labels.constants';
+import { shownSpeedOf } from '../domain/swing/units';
 
-const PER_METRE_A_SECOND = { kmh: 3.6, mph: 3600 / 1609.344 };
+/** "84" or "≥ 84": the ball's speed, unless `field` names the racket's. */
+export const formatSpeedNumber = (speeds, units, field) =>
+  `${speeds.saturated ? '≥ ' : ''}${shownSpeedOf(speeds, units, field)}`;
 
-export const inUnits = (speedMps, units) => speedMps * PER_METRE_A_SECOND[units];
+export const formatSpeed = (speeds, units, field) =>
+  `${formatSpeedNumber(speeds, units, field)} ${UNIT_LABELS[units]}`;
 
-/** A saturated speed is a lower bound, so it rounds down. */
-export const wholeSpeedOf = (speedMps, saturated, units) =>
-  saturated ? Math.floor(inUnits(speedMps, units)) : Math.round(inUnits(speedMps, units));
+/** "Topspin forehand", "Serve" */
+export const strokeNameOf = ({ stroke, spin }) =>
+  spin ? `${SPIN_LABELS[spin]} ${stroke}` : STROKE_LABELS[stroke];
 
-/** "84" or "≥ 84" */
-export const formatSpeedNumber = (speedMps, saturated, units) =>
-  `${saturated ? '≥ ' : ''}${wholeSpeedOf(speedMps, saturated, units)}`;
-
-export const formatSpeed = (speedMps, saturated, units) =>
-  `${formatSpeedNumber(speedMps, saturated, units)} ${UNIT_LABELS[units]}`;
+/** The labels of `keys`, in their order. */
+export const labelsOf = (keys, labels) => Object.fromEntries(keys.map((key) => [key, labels[key]]));
 
 const COUNT_FORMAT = new Intl.NumberFormat('en');
 

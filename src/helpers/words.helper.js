@@ -1,4 +1,4 @@
-import { wholeSpeedOf } from './format.helper';
+import { shownSpeedOf } from '../domain/swing/units';
 
 // Speech engines read digits in the phone's own language, so the coach is given words.
 
@@ -23,9 +23,9 @@ export function inWords(number) {
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
-export function ballSpeedInWords({ ballSpeedMs, saturated }, units) {
-  const words = inWords(wholeSpeedOf(ballSpeedMs, saturated, units));
-  return capitalised(saturated ? `at least ${words}` : words);
+export function ballSpeedInWords(speeds, units) {
+  const words = inWords(shownSpeedOf(speeds, units));
+  return capitalised(speeds.saturated ? `at least ${words}` : words);
 }
 
 export const recordInWords = (swing, units) =>

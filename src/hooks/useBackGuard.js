@@ -6,7 +6,7 @@ export function useBackGuard(session, onBack) {
 
   usePreventRemove(true, ({ data: { action } }) => {
     const isBack = action.type === 'GO_BACK';
-    if (isBack && !session.isStill()) return;
+    if (isBack && !session.acceptsTouch()) return;
     if (isBack && onBack) onBack();
     else navigation.dispatch(action);
   });

@@ -1,17 +1,17 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { createSwingSession } from '../session/swingSession';
+import { currentSettings } from '../stores/current';
 import { useCore } from './useCore';
 
-/** Runs the session that `create(core)` makes for as long as the component is mounted. */
-export function useSession(create) {
+/** Runs a session in the mode that `modeOf(settings)` gives, while the component is mounted. */
+export function useSession(modeOf) {
   const core = useCore();
-  const [session] = useState(() => create(core));
+  const [session] = useState(() => createSwingSession(core, modeOf(currentSettings(core))));
 
   useEffect(() => {
     session.open();
-    return () => {
-      session.close();
-    };
+    return session.close;
   }, [session]);
 
   return { session, live: useStore(session.live) };

@@ -15,7 +15,7 @@ export function useTouchGuard(session) {
     // Unlike onPressIn, this comes again for each further finger.
     onTouchStart({ nativeEvent }) {
       touchedAtMs.current = nativeEvent.timestamp;
-      isGrip.current = nativeEvent.touches.length > 1 || !session.isStill();
+      isGrip.current = nativeEvent.touches.length > 1 || !session.acceptsTouch();
     },
     // A finger that slides never becomes a long press, however long it stays.
     onTouchMove({ nativeEvent }) {
@@ -26,7 +26,7 @@ export function useTouchGuard(session) {
       isGrip.current = true;
     },
     onPress() {
-      if (!isGrip.current && session.isStill()) action();
+      if (!isGrip.current && session.acceptsTouch()) action();
       isGrip.current = false;
     },
     accessibilityActions: ACTIVATE,

@@ -1,120 +1,84 @@
-import { COUNTDOWN_SEC } from '../constants/session.constants';
+import { ACTIONS, PHASES, TRANSITIONS } from '../constants/session.constants';
 import { clamp } from '../domain/math';
-import { blockIndexAt, isRunning } from '../domain/workout/progress';
+import {
+  entered,
+  finished,
+  isRunning,
+  noted,
+  paused,
+  runReducerOf,
+  started,
+  stopped,
+} from './run.reducer';
+import { blockIndexAt, workMsOf } from './workoutRun';
 
-/**
- * The workout player. Every action carries `nowMs`, on the steady clock.
- *
- *   phase        ready, countdown, work, rest, paused, ended (early) or finished
- *   index        the block being worked, or the one that a rest or countdown leads to
- *   deadlineMs   when the phase runs out, or Infinity
- *   secondsLeft  until that deadline, or null
- *   upNext       the phase that the countdown leads to, with the time that is left of it
- *   spans        the stretches of time in which strokes are reps, each with its block
- *   reps         the count for each block
- */
-export const initialWorkoutState = (blocks) => ({
-  blocks,
-  phase: 'ready',
-  index: 0,
-  nowMs: 0,
-  deadlineMs: Infinity,
-  secondsLeft: null,
-  upNext: { phase: 'work', leftMs: workMsOf(blocks[0]) },
-  spans: [],
-  reps: blocks.map(() => 0),
+// How a workout moves on. workoutRun.js describes its state.
+
+function begin(run, { phase, leftMs }, atMs) {
+  const next = entered(run, phase, atMs + leftMs);
+  if (phase === PHASES.rest) return noted(next, TRANSITIONS.restBegan);
+
+  const span = { index: run.index, fromMs: atMs, toMs: next.deadlineMs };
+  return noted({ ...next, spans: [...run.spans, span] }, TRANSITIONS.workBegan, {
+    isFirst: run.spans.length === 0,
+  });
+}
+
+const beginWork = (run, atMs) =>
+  begin(run, { phase: PHASES.work, leftMs: workMsOf(run.blocks[run.index]) }, atMs);
+
+const closeSpans = (run, atMs) => ({
+  ...run,
+  spans: run.spans.map((span) => ({ ...span, toMs: clamp(atMs, span.fromMs, span.toMs) })),
 });
 
-const workMsOf = (block) => (block.type === 'timed' ? block.target * 1000 : Infinity);
+function endWork(run, atMs) {
+  const closed = closeSpans(run, atMs);
+  if (run.index === run.blocks.length - 1) return finished(closed);
 
-function enter(state, { phase, leftMs }, atMs) {
-  const deadlineMs = atMs + leftMs;
-  const opened = phase === 'work' ? [{ index: state.index, fromMs: atMs, toMs: deadlineMs }] : [];
-  return { ...state, phase, deadlineMs, spans: [...state.spans, ...opened] };
+  const next = { ...closed, index: run.index + 1 };
+  const leftMs = run.blocks[run.index].restSec * 1000;
+  return leftMs > 0 ? begin(next, { phase: PHASES.rest, leftMs }, atMs) : beginWork(next, atMs);
 }
 
-const closeSpans = (state, atMs) => ({
-  ...state,
-  spans: state.spans.map((span) => ({ ...span, toMs: clamp(atMs, span.fromMs, span.toMs) })),
-});
-
-const startWork = (state, atMs) =>
-  enter(state, { phase: 'work', leftMs: workMsOf(state.blocks[state.index]) }, atMs);
-
-function endWork(state, atMs) {
-  const closed = closeSpans(state, atMs);
-  if (state.index === state.blocks.length - 1) {
-    return enter(closed, { phase: 'finished', leftMs: Infinity }, atMs);
-  }
-
-  const next = { ...closed, index: state.index + 1 };
-  const restMs = state.blocks[state.index].restSec * 1000;
-  return restMs > 0 ? enter(next, { phase: 'rest', leftMs: restMs }, atMs) : startWork(next, atMs);
+function endPhase(run, atMs) {
+  if (run.phase === PHASES.countdown) return begin(run, run.upNext, atMs);
+  return run.phase === PHASES.work ? endWork(run, atMs) : beginWork(run, atMs);
 }
 
-function endPhase(state, atMs) {
-  if (state.phase === 'countdown') return enter(state, state.upNext, atMs);
-  return state.phase === 'work' ? endWork(state, atMs) : startWork(state, atMs);
+/** Remembers what is left of the work or the rest, for after the next countdown. */
+function interrupt(run, nowMs) {
+  if (run.phase !== PHASES.work && run.phase !== PHASES.rest) return run;
+  return {
+    ...closeSpans(run, nowMs),
+    upNext: { phase: run.phase, leftMs: run.deadlineMs - nowMs },
+  };
 }
 
-// Each phase starts at the deadline of the one before, so a late tick lengthens nothing.
-const catchUp = (state, nowMs) =>
-  state.deadlineMs <= nowMs ? catchUp(endPhase(state, state.deadlineMs), nowMs) : state;
+function countRep(run, { swing, clip, atMs, nowMs }) {
+  const index = blockIndexAt(run, atMs);
+  if (index === null) return run;
 
-function halt(state, phase, nowMs) {
-  if (state.phase === 'ready' || state.phase === 'paused') return { ...state, phase };
-  if (!isRunning(state)) return state;
+  const { type, target } = run.blocks[index];
+  const reps = run.reps.with(index, run.reps[index] + 1);
+  const counted = noted({ ...run, reps }, TRANSITIONS.swingCounted, {
+    swing: { ...swing, block: index },
+    clip,
+  });
 
-  const upNext =
-    state.phase === 'countdown'
-      ? state.upNext
-      : { phase: state.phase, leftMs: state.deadlineMs - nowMs };
-  return { ...closeSpans(state, nowMs), phase, upNext, deadlineMs: Infinity };
-}
-
-function countRep(state, peakMs, nowMs) {
-  const index = blockIndexAt(state, peakMs);
-  if (index === null) return state;
-
-  const counted = { ...state, reps: state.reps.with(index, state.reps[index] + 1) };
-  const { type, target } = state.blocks[index];
-  const endsWork =
-    state.phase === 'work' &&
-    index === state.index &&
-    type === 'reps' &&
-    counted.reps[index] === target;
+  const isBlockDone = type === 'reps' && reps[index] === target;
+  const isUnderWay = run.phase === PHASES.work && index === run.index;
   // What follows starts now and not at the peak, as the player has yet to hear of it.
-  return endsWork ? endWork(counted, nowMs) : counted;
+  return isBlockDone && isUnderWay ? endWork(counted, nowMs) : counted;
 }
 
-function apply(state, { type, nowMs, peakMs }) {
-  switch (type) {
-    case 'start':
-      if (isRunning(state) || state.phase === 'finished') return state;
-      return enter(state, { phase: 'countdown', leftMs: COUNTDOWN_SEC * 1000 }, nowMs);
-    case 'swing':
-      return countRep(state, peakMs, nowMs);
-    case 'skip':
-      return isRunning(state) ? endPhase(state, nowMs) : state;
-    case 'pause':
-      return halt(state, 'paused', nowMs);
-    case 'end':
-      return halt(state, 'ended', nowMs);
-    case 'tick':
-      return state;
-    default:
-      throw new Error(`Unknown workout action: ${type}`);
-  }
-}
-
-export function workoutReducer(state, action) {
-  const { nowMs } = action;
-  const next = catchUp(apply(catchUp(state, nowMs), action), nowMs);
-  const secondsLeft =
-    next.deadlineMs === Infinity ? null : Math.ceil((next.deadlineMs - nowMs) / 1000);
-
-  // Most ticks change nothing that shows, and must not cause a render.
-  return next === state && secondsLeft === state.secondsLeft
-    ? state
-    : { ...next, nowMs, secondsLeft };
-}
+export const workoutReducer = runReducerOf(
+  {
+    [ACTIONS.start]: (run, { nowMs }) => started(run, nowMs),
+    [ACTIONS.swing]: countRep,
+    [ACTIONS.skip]: (run, { nowMs }) => (isRunning(run) ? endPhase(run, nowMs) : run),
+    [ACTIONS.pause]: (run, action) => paused(interrupt(run, action.nowMs), action),
+    [ACTIONS.stop]: (run, { nowMs }) => stopped(interrupt(run, nowMs)),
+  },
+  endPhase,
+);

@@ -1,86 +1,52 @@
-import { FAILURES } from '../constants/failures.constants';
 import { selectDaySwings } from '../database/days.sql';
 import { addPractice, endSession, markWorkoutFinished } from '../database/sessions.sql';
 import { insertSwing } from '../database/swings.sql';
-import { createQueue } from '../helpers/async.helper';
 import { currentSettings } from '../stores/current';
 
-/** Saves one session as it goes. Writes that fail stay in line, so a passing fault loses nothing. */
-export function createSessionLog(core, { kind, workout, onGoalMet }) {
+/** Saves one session as it goes, a transaction at a time. Its first swing creates its row. */
+export function createSessionLog(core, { kind, workout, practice, onGoalMet }) {
   const { clock, ids } = core.services;
   const sessionId = ids.next();
-  const session = { id: sessionId, kind, workout, startedAt: null };
-  const inOrder = createQueue();
-  // Each is `{ write(db), onSaved?(result) }`.
-  const unsaved = [];
-  let lastDate = null;
-  let practiceSinceMs = null;
-  let practiceMs = 0;
+  const session = { id: sessionId, kind, workout, startedAt: clock.now() };
+  let date = null;
+  let loggedSec = 0;
 
-  const writeUnsaved = () =>
-    inOrder(async () => {
-      if (unsaved.length === 0) return;
-      const results = [];
-      await core.database.write(async (db) => {
-        for (const { write } of unsaved) results.push(await write(db));
-      });
-      unsaved.splice(0, results.length).forEach(({ onSaved }, index) => onSaved?.(results[index]));
-    });
+  const save = (work) => core.save('swings', () => core.database.write(work));
 
-  const flush = () => core.save(writeUnsaved, FAILURES.swings);
-
-  function readStopwatch() {
-    if (practiceSinceMs === null) return;
-    practiceMs += clock.steadyMs() - practiceSinceMs;
-    practiceSinceMs = clock.steadyMs();
-  }
-
-  function queuePractice() {
-    const practice = { sessionId, date: lastDate, seconds: practiceMs / 1000 };
-    practiceMs = 0;
-    unsaved.push({ write: (db) => addPractice(db, practice) });
+  function takePractice() {
+    const seconds = practice.seconds() - loggedSec;
+    loggedSec += seconds;
+    return { sessionId, date, seconds };
   }
 
   return {
-    flush,
-
-    startPractice() {
-      session.startedAt ??= clock.now();
-      practiceSinceMs ??= clock.steadyMs();
-    },
-
-    stopPractice() {
-      readStopwatch();
-      practiceSinceMs = null;
-      if (lastDate === null) return;
-      const at = clock.now();
-      queuePractice();
-      unsaved.push({ write: (db) => endSession(db, { sessionId, at }) });
-      flush();
-    },
-
-    /** `alongside` is a further `{ write, onSaved }` that stands or falls with the swing. */
-    addSwing(swing, alongside) {
+    async addSwing(swing) {
+      date = swing.date;
       const goal = currentSettings(core).goalSwings;
-      lastDate = swing.date;
-      unsaved.push({
-        async write(db) {
-          await insertSwing(db, { session, swing, goal });
-          return selectDaySwings(db, swing.date);
-        },
-        onSaved(swingsToday) {
-          if (swingsToday === goal) onGoalMet();
-        },
+      const practised = takePractice();
+
+      const swingsToday = await save(async (db) => {
+        await insertSwing(db, { session, swing, goal });
+        await addPractice(db, practised);
+        return selectDaySwings(db, swing.date);
       });
-      if (alongside) unsaved.push(alongside);
-      readStopwatch();
-      queuePractice();
-      return flush();
+      if (swingsToday === goal) onGoalMet();
+    },
+
+    noteHalt() {
+      if (date === null) return;
+      const practised = takePractice();
+      const at = clock.now();
+
+      save(async (db) => {
+        await addPractice(db, practised);
+        await endSession(db, { sessionId, at });
+      });
     },
 
     finishWorkout() {
-      unsaved.push({ write: (db) => markWorkoutFinished(db, { sessionId, date: lastDate }) });
-      flush();
+      const finish = { sessionId, date };
+      save((db) => markWorkoutFinished(db, finish));
     },
   };
 }

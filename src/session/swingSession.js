@@ -1,175 +1,168 @@
 import { FAILURES } from '../constants/failures.constants';
+import { ACTIONS, PHASES } from '../constants/session.constants';
 import { selectRecords } from '../database/swings.sql';
-import { dateOf } from '../domain/progress/dates';
-import { createSwingDetector } from '../domain/swing/detector';
-import { hasHits } from '../domain/swing/summary';
+import { ANY_STROKE, recordToCallFor } from '../domain/progress/records';
+import { SESSION_KINDS } from '../domain/sessionKinds';
+import { isSurelyAStroke } from '../domain/swing/strokeRules';
+import { swingOf } from '../domain/swing/swing';
+import { isRunning } from '../reducers/run.reducer';
 import { currentAccess, currentSettings } from '../stores/current';
 import { createLiveStore } from '../stores/live.store';
-import { createMotionSensor } from './motionSensor';
-import { createSessionLog } from './sessionLog';
-import { createSoundboard } from './soundboard';
-import { createVoice } from './voice';
+import { createSessionOutputs } from './sessionOutputs';
+import { createSwingFeed } from './swingFeed';
 
-const STILL_FOR_TOUCH_MS = 300;
+const TICK_MS = 100;
+// Counted in ticks, as none come while our own thread is stalled, and nor do readings.
+const TICKS_TO_FAIL = 15;
 
 /**
- * The one path that a swing takes: gyroscope, detector, sound, live store, database.
- * Free Hitting, Rally, workouts and capture each drive it as a `mode`:
+ * The one path that a swing takes: the feed, the sound, the mode's verdict, the live store, and
+ * then the outputs. A `mode` is only data and functions of it, and never calls the session:
  *
- *   kind, workout      what the session is stored as
- *   state              the mode's own fields in the live store
- *   strokeAt(ms)       the stroke that counts at a moment on the steady clock, or null
- *   onSwing(swing)     a stroke at such a moment; the mode passes it to `count`
- *   onSample(sample)   optional
- *   onBackground()     the phone was locked, or another app came up
+ *   kind, workout         what the session is stored as
+ *   initialRun, reducer   its state machine, built on reducers/run.reducer.js
+ *   pickAt(run, ms)       what a stroke at that moment is taken for, or null if it does not count
+ *   effects               for each transition, `(context, transition)`; see sessionOutputs.js
  *
- * Settings and access are fixed at the start, so a session outlasts the demo or a lapse of Pro.
- * Only the day's goal, and Pro that arrives late, are read again.
+ * Settings are fixed at the start, so a session outlasts the demo or a lapse of Pro.
  */
 export function createSwingSession(core, mode) {
-  const { services, database, stores, fail } = core;
-  const { appState, clock, gyroscope, haptics, ids, keepAwake } = services;
+  const { appState, clock, haptics, ids, keepAwake } = core.services;
   const settings = { ...currentSettings(core), ...(mode.workout && { sport: mode.workout.sport }) };
-  const access = currentAccess(core);
+  const { sport, units } = settings;
 
-  const live = createLiveStore(mode.state);
-  const soundboard = createSoundboard(core, settings);
-  const voice = createVoice(services, soundboard.playTone);
-  const log = createSessionLog(core, { kind: mode.kind, workout: mode.workout, onGoalMet });
-  const sensor = createMotionSensor(services, { onSample, onHealth });
-  const detector = createSwingDetector({
-    settings,
-    rangeRadS: gyroscope.rangeRadS(),
-    hasHits: hasHits(mode.kind),
-    onHit,
-    onSwing,
-  });
-  let isOpen = false;
-  let isListening = false;
-  let isPractising = false;
+  const live = createLiveStore(mode.initialRun);
+  const outputs = createSessionOutputs(core, { mode, settings, live });
+  const { hasHits } = SESSION_KINDS[mode.kind];
+  const feed = createSwingFeed(core.services, { settings, hasHits, onHit, onStroke });
   let stopWatchingApp = null;
+  let ticker = null;
+  let faultyTicks = 0;
+  let nowMs = 0;
+  let uncountedHitMs = null;
 
-  function onSample(sample) {
-    detector.push(sample);
-    mode.onSample?.(sample);
+  // The run's time stands still while a sensor fails, so that nothing starts or is spent.
+  function runAfter(action) {
+    if (!feed.fault()) nowMs = clock.steadyMs();
+    return mode.reducer(live.getState().run, { ...action, nowMs });
   }
+
+  // A deadline may have passed since the last tick.
+  const pickAt = (ms) => mode.pickAt(runAfter({ type: ACTIONS.tick }), ms);
 
   function onHit({ tMs, strength }) {
-    if (!mode.strokeAt(sensor.steadyMsOf(tMs))) return;
-    soundboard.playHit(strength);
+    if (!pickAt(feed.steadyMsOf(tMs))) return;
+    outputs.soundboard.playHit(strength);
     haptics.hit();
+    uncountedHitMs = feed.steadyMsOf(tMs);
   }
 
-  // A stroke belongs to the moment of its peak, but one that sounded just in time counts too.
-  function onSwing(detected) {
-    const steadyMs = [detected.peakMs, detected.soundMs ?? detected.peakMs]
-      .map(sensor.steadyMsOf)
-      .find((ms) => mode.strokeAt(ms));
-    if (steadyMs === undefined) return;
+  function onStroke(stroke) {
+    const { peakMs, soundMs } = stroke.burst;
+    if (soundMs !== null) uncountedHitMs = null;
 
-    const at = Math.round(clock.now() - (clock.steadyMs() - steadyMs));
-    const stroke = mode.strokeAt(steadyMs);
-    mode.onSwing({
-      ...detected,
-      id: ids.next(),
-      sport: settings.sport,
-      stroke,
-      steadyMs,
-      at,
-      date: dateOf(at),
-    });
+    // A stroke belongs to the moment of its peak, but one that sounded just in time counts too.
+    const atMs = [peakMs, soundMs ?? peakMs].map(feed.steadyMsOf).find(pickAt);
+    if (atMs === undefined) return;
+
+    // With room for only one more, a silent stroke gives way to the hit that has sounded since.
+    const action = swingActionOf(stroke, atMs);
+    if (uncountedHitMs === null || mode.pickAt(runAfter(action), uncountedHitMs)) dispatch(action);
   }
 
-  function onHealth(sensorHealth) {
-    if (sensorHealth === live.getState().sensorHealth) return;
-    live.setState({ sensorHealth });
-    if (sensorHealth === 'stalled') detector.settle();
+  function swingActionOf(stroke, atMs) {
+    const at = Math.round(clock.now() - (clock.steadyMs() - atMs));
+    const swing = swingOf(stroke, { id: ids.next(), sport, pick: pickAt(atMs), at });
+    return {
+      type: ACTIONS.swing,
+      atMs,
+      swing: { ...swing, record: recordToCallFor(live.getState().records, swing, units) },
+      clip: stroke.clip,
+      isSure: isSurelyAStroke(stroke.burst),
+      isLastDemoSwing: mode.kind === 'free' && outputs.demo.isLast('swingsLeft'),
+    };
   }
 
-  function onGoalMet() {
-    soundboard.playTone('chime');
-    stores.reminder.getState().refresh();
+  function dispatch(action) {
+    const before = live.getState().run;
+    const run = runAfter(action);
+    if (run === before) return;
+
+    live.getState().advance(run);
+    feed.expect(mode.pickAt(run, nowMs));
+    outputs.practice.enter(run.phase);
+    run.transitions.forEach(outputs.actOn);
+    if (isRunning(run) && !isRunning(before)) startRunning();
+    if (!isRunning(run) && isRunning(before)) stopRunning();
   }
 
-  /** For a session that ends by itself. The player may swing on, so the sensor still guards. */
-  function endPractice() {
-    if (!isPractising) return;
-    isPractising = false;
-    detector.settle();
+  function startRunning() {
+    faultyTicks = 0;
+    ticker = setInterval(tick, TICK_MS);
+    keepAwake.hold();
+    feed.listen();
+  }
+
+  // The feed goes on after a run that ends by itself: it guards the summary from a swinging hand.
+  function stopRunning() {
+    clearInterval(ticker);
     keepAwake.release();
-    log.stopPractice();
+    outputs.log.noteHalt();
   }
 
-  function stopListening() {
-    if (!isListening) return;
-    isListening = false;
-    endPractice();
-    sensor.stop();
+  function tick() {
+    faultyTicks = feed.fault() ? faultyTicks + 1 : 0;
+    if (faultyTicks >= TICKS_TO_FAIL) pauseFor(feed.fault());
+    else if (outputs.practice.isIdle()) pauseFor('idle');
+    else dispatch({ type: ACTIONS.tick });
   }
+
+  // A stroke that is still in doubt is settled first, as it may be the one that ends the run.
+  function halt(action) {
+    feed.settle();
+    dispatch(action);
+    feed.stop();
+  }
+
+  const pauseFor = (reason) => halt({ type: ACTIONS.pause, reason });
 
   return {
+    kind: mode.kind,
     settings,
     live,
-    voice,
-    log,
-    stopListening,
-    showsSpeeds: mode.kind === 'rally' ? access.rallySpeeds : access.speeds,
-    playTone: soundboard.playTone,
-    endPractice,
-    settle: detector.settle,
-    stillForMs: sensor.stillForMs,
+    showsSpeeds: currentAccess(core).speeds,
+    acceptsTouch: feed.acceptsTouch,
+    practiceSec: outputs.practice.seconds,
+    saveReplay: outputs.replays.save,
+    start: () => dispatch({ type: ACTIONS.start }),
+    skip: () => dispatch({ type: ACTIONS.skip }),
+    pause: () => pauseFor(null),
+    stop: () => halt({ type: ACTIONS.stop }),
 
-    /** Resolves once the sounds are ready, to whether the player is still there to start. */
+    pick(pick) {
+      core.stores.settings.getState().change({ picks: { ...settings.picks, [sport]: pick } });
+      dispatch({ type: ACTIONS.pick, pick });
+    },
+
+    /** Loads the sounds, and then starts the run unless its mode `waitsForStart`. */
     async open() {
-      isOpen = true;
-      stopWatchingApp = appState.subscribe((isActive) => {
-        if (!isActive) mode.onBackground();
-      });
-      voice.warmUp();
-      database.read(selectRecords).then(
-        (records) => live.setState({ recordToBeat: records[settings.sport] ?? null }),
-        (error) => fail(FAILURES.read, error),
+      stopWatchingApp = appState.subscribe((isActive) => isActive || pauseFor('away'));
+      outputs.voice.warmUp();
+      core.database.read(selectRecords).then(
+        (records) => live.setState({ records: { [ANY_STROKE]: records[sport] } }),
+        (error) => core.fail(FAILURES.read, error),
       );
-      await soundboard.load();
-      return isOpen && appState.isActive();
-    },
+      await outputs.soundboard.load();
 
-    listen() {
-      if (isListening) return;
-      isListening = true;
-      isPractising = true;
-      keepAwake.hold();
-      sensor.start();
+      if (mode.waitsForStart || live.getState().run.phase !== PHASES.ready) return;
+      dispatch({ type: appState.isActive() ? ACTIONS.start : ACTIONS.pause });
     },
-
-    pickStroke(stroke) {
-      detector.expect(stroke);
-      live.setState({ stroke });
-    },
-
-    /** Resolves after the first try at saving the swing. */
-    count(swing, alongside) {
-      live.getState().addSwing(swing);
-      return log.addSwing(swing, alongside);
-    },
-
-    /** Spends one of a demo counter, unless under Pro. Returns whether that was its last. */
-    spendDemo(counter) {
-      if (access.isPro || currentAccess(core).isPro) return false;
-      stores.allowance.getState().spend(counter);
-      return stores.allowance.getState().allowance[counter] === 0;
-    },
-
-    /** A gripping hand touches the screen all the time, so controls act only on a still phone. */
-    isStill: () => !isListening || sensor.isSilent() || sensor.stillForMs() >= STILL_FOR_TOUCH_MS,
 
     close() {
-      isOpen = false;
-      stopListening();
+      halt({ type: ACTIONS.stop });
       stopWatchingApp();
-      voice.hush();
-      soundboard.release();
-      return log.flush();
+      outputs.voice.hush();
+      outputs.soundboard.release();
     },
   };
 }

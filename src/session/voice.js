@@ -1,92 +1,93 @@
+// A new cue cuts off, or takes out of the line, the kinds that it `replaces`. It waits for any
+// other, and is dropped if that takes over `freshMs`.
+const PRIORITIES = {
+  call: { replaces: ['call', 'note', 'count'], freshMs: Infinity },
+  record: { replaces: ['record', 'count'], freshMs: 4000 },
+  note: { replaces: [], freshMs: 6000 },
+  count: { replaces: ['count'], freshMs: 800 },
+};
+
+// Android may never say that an utterance began, or that it ended.
 const START_TIMEOUT_MS = 1500;
-const FINISH_TIMEOUT_MS = 8000;
-const COUNT_FRESH_MS = 800;
+const END_TIMEOUT_MS_PER_LETTER = 200;
 
 /**
- * Speaks cues, `{ text, kind, tone }`, without ever falling behind. A newer cue cuts off the one
- * being spoken, unless that is a "call": then only the newest cue waits, and a "count" that has
- * waited too long is dropped. While the engine does not answer, cues play their tones instead.
+ * Speaks cues, `{ text, kind, tone? }`, without ever falling behind. While the engine does not
+ * answer, cues play their tones instead.
  */
 export function createVoice({ speech, clock, crashReports }, playTone) {
-  let isEngineAnswering = false;
+  let hasEngine = false;
+  let isAnswering = false;
   let speaking = null;
-  let waiting = null;
+  let waiting = [];
   let timer = null;
-  let missed = null;
 
-  function playToneOf(cue) {
-    if (cue.tone) playTone(cue.tone);
-  }
+  const isFresh = (cue) => clock.steadyMs() - cue.askedMs <= PRIORITIES[cue.kind].freshMs;
 
   function restartTimer(action, delayMs) {
     clearTimeout(timer);
     timer = setTimeout(action, delayMs);
   }
 
-  function finish(cue) {
-    if (cue !== speaking) return;
-    const next = waiting;
+  function cutOff() {
     clearTimeout(timer);
+    if (speaking) speech.stop();
     speaking = null;
-    waiting = null;
-
-    const isStale = next?.kind === 'count' && clock.steadyMs() - next.askedMs > COUNT_FRESH_MS;
-    if (next && !isStale) say(next);
   }
 
-  function giveUp(cue) {
-    if (cue !== speaking) return;
-    playToneOf(cue);
-    finish(cue);
+  function speakNext() {
+    clearTimeout(timer);
+    [speaking = null, ...waiting] = waiting.filter(isFresh);
+    if (speaking) speak(speaking);
   }
 
   function speak(cue) {
-    speaking = cue;
-    restartTimer(() => {
-      isEngineAnswering = false;
-      giveUp(cue);
-    }, START_TIMEOUT_MS);
+    const whileCurrent = (action) => () => cue === speaking && action();
 
+    function giveUp() {
+      isAnswering = false;
+      if (cue.tone) playTone(cue.tone);
+      cutOff();
+      speakNext();
+    }
+
+    restartTimer(giveUp, START_TIMEOUT_MS);
     speech.speak(cue.text, {
-      onStart() {
-        isEngineAnswering = true;
-        if (cue === speaking) restartTimer(() => finish(cue), FINISH_TIMEOUT_MS);
-      },
-      onEnd: () => finish(cue),
-      onError: () => giveUp(cue),
+      onStart: whileCurrent(() => {
+        isAnswering = true;
+        restartTimer(speakNext, cue.text.length * END_TIMEOUT_MS_PER_LETTER);
+      }),
+      onEnd: whileCurrent(speakNext),
+      onError: whileCurrent(giveUp),
     });
   }
 
-  function say(newCue) {
-    const cue = { ...newCue, askedMs: clock.steadyMs() };
-    if (!isEngineAnswering) {
-      missed = cue;
-      playToneOf(cue);
-    } else if (speaking?.kind !== 'call') {
-      if (speaking) speech.stop();
-      speak(cue);
-    } else if (cue.kind !== 'count' || waiting?.kind !== 'call') {
-      waiting = cue;
-    }
-  }
-
   return {
-    say,
+    /** Null is nothing to say. */
+    say(cue) {
+      if (!cue) return;
+      const isReplaced = (other) => PRIORITIES[cue.kind].replaces.includes(other.kind);
+      if (speaking && isReplaced(speaking)) cutOff();
 
-    /** Starts the engine. Nothing waits for it, as it may never answer. */
+      // An engine that lost the last cue is still given this one, but the tone does not wait for it.
+      if (!isAnswering && cue.tone) playTone(cue.tone);
+      const asked = { ...cue, tone: isAnswering && cue.tone, askedMs: clock.steadyMs() };
+      waiting = [...waiting.filter((other) => !isReplaced(other)), asked];
+      if (hasEngine && !speaking) speakNext();
+    },
+
+    /** Starts the engine. Until then it is given nothing, as it could not be told to stop. */
     warmUp() {
       speech.isAvailable().then((isAvailable) => {
-        isEngineAnswering = isAvailable;
-        if (isAvailable && missed?.kind === 'call') say(missed);
+        hasEngine = isAvailable;
+        isAnswering = isAvailable;
+        if (isAvailable) speakNext();
       }, crashReports.report);
     },
 
     hush() {
-      clearTimeout(timer);
-      speaking = null;
-      waiting = null;
-      missed = null;
-      speech.stop();
+      waiting = [];
+      cutOff();
     },
   };
 }

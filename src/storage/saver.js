@@ -1,27 +1,28 @@
+import { FAILURES } from '../constants/failures.constants';
+import { createQueue } from '../helpers/async.helper';
+
 const RETRY_MS = 2000;
 
 /**
- * `save(task, message)` runs a write that the player cannot repeat, such as a swing's. If it fails,
- * they are told, and it is tried again until it works. So a task must write whatever is current.
+ * `save(subject, write)` is for a write that the player cannot repeat, such as a swing's. It is
+ * tried until it works, and only then resolves. Later writes of its subject wait their turn.
  */
 export function createSaver(fail) {
-  const retries = new Map();
+  const queues = {};
 
-  async function attempt(task) {
-    clearTimeout(retries.get(task));
-    retries.delete(task);
-    const [outcome] = await Promise.allSettled([task()]);
-    if (outcome.status === 'rejected' && !retries.has(task)) {
-      retries.set(
-        task,
-        setTimeout(() => attempt(task), RETRY_MS),
-      );
+  async function keepTrying(subject, write) {
+    for (let tries = 1; ; tries += 1) {
+      try {
+        return await write();
+      } catch (error) {
+        if (tries === 1) fail(FAILURES[subject], error);
+        await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+      }
     }
-    return outcome;
   }
 
-  return async (task, message) => {
-    const outcome = await attempt(task);
-    if (outcome.status === 'rejected') fail(message, outcome.reason);
+  return (subject, write) => {
+    queues[subject] ??= createQueue();
+    return queues[subject](() => keepTrying(subject, write));
   };
 }

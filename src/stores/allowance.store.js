@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { FAILURES } from '../constants/failures.constants';
 import { selectDemoUse } from '../database/sessions.sql';
 import { allowanceAfter, allowanceSchema, spendOne } from '../domain/access/allowance';
 import { createSavedObject } from '../storage/savedObject';
@@ -19,10 +18,10 @@ export async function openAllowanceStore({ services, database, save }) {
 
     spend(counter) {
       set({ allowance: spendOne(get().allowance, counter) });
-      return save(write, FAILURES.allowance);
+      save('allowance', write);
     },
   }));
 
-  if (!stored) save(write, FAILURES.allowance);
+  if (!stored) save('allowance', write);
   return store;
 }

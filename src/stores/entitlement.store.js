@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { FAILURES } from '../constants/failures.constants';
 import { BillingError, entitlementSchema } from '../domain/access/entitlement';
 import { orAfter } from '../helpers/async.helper';
 import { createSavedObject } from '../storage/savedObject';
@@ -30,7 +29,7 @@ export async function openEntitlementStore({ services, save }) {
       if (number > lastAnswered) {
         lastAnswered = number;
         set({ entitlement: { ...answer, lastCheckedAt: clock.now() } });
-        save(write, FAILURES.entitlement);
+        save('entitlement', write);
       }
       if (answer.isPro) return 'pro';
       return answer.isPending ? 'pending' : 'none';

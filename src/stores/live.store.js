@@ -1,20 +1,21 @@
 import { createStore } from 'zustand/vanilla';
-import { fasterOf } from '../domain/swing/summary';
+import { TRANSITIONS } from '../constants/session.constants';
+import { recordsAfter } from '../domain/progress/records';
 
 /** What a running session shows. It changes for a swing or a second, and never for a sample. */
-export const createLiveStore = (modeState) =>
+export const createLiveStore = (initialRun) =>
   createStore((set) => ({
-    stroke: 'forehand',
+    run: initialRun,
     swings: [],
-    best: null,
-    recordToBeat: null,
-    sensorHealth: 'ok',
-    ...modeState,
+    records: {},
+    savedReplayId: null,
 
-    addSwing: (swing) =>
-      set(({ swings, best }) => ({ swings: [...swings, swing], best: fasterOf(best, swing) })),
+    /** Takes the mode's next run, with any swing that it has just counted. */
+    advance: (run) =>
+      set(({ swings, records }) => {
+        const swing = run.transitions.find(({ type }) => type === TRANSITIONS.swingCounted)?.swing;
+        return swing
+          ? { run, swings: [...swings, swing], records: recordsAfter(records, swing) }
+          : { run };
+      }),
   }));
-
-/** The swing that took the all-time record in this session, or null. A first session takes none. */
-export const newRecordOf = ({ best, recordToBeat }) =>
-  best && recordToBeat && fasterOf(recordToBeat, best) === best ? best : null;

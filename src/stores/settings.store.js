@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-import { FAILURES } from '../constants/failures.constants';
 import { DEFAULT_SETTINGS, settingsSchema } from '../domain/settings';
 import { createSavedObject } from '../storage/savedObject';
 
@@ -17,7 +16,7 @@ export async function openSettingsStore({ services, save }) {
       change(changes) {
         set({ settings: { ...get().settings, ...changes } });
         services.crashReports.setEnabled(get().settings.crashReports);
-        return save(write, FAILURES.settings);
+        save('settings', write);
       },
     };
   });

@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space, TOUCH_TARGET } from '../theme';
 
 export const styles = StyleSheet.create({
-  pressed: { opacity: 0.65 },
   disabled: { opacity: 0.4 },
 
   button: { borderRadius: radius.pill },
@@ -21,6 +20,11 @@ export const styles = StyleSheet.create({
     borderRadius: TOUCH_TARGET / 2,
   },
   even: { flexBasis: 0 },
+  quarter: { minWidth: '24%' },
+  // It runs under the margins to the screen's edges, which shows that it scrolls.
+  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
+  stripContent: { gap: space.xs, paddingHorizontal: space.lg },
+  chip: { paddingHorizontal: space.md },
   field: { gap: space.sm },
 
   sports: { flexDirection: 'row', gap: space.sm },

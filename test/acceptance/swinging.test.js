@@ -1,4 +1,5 @@
-import { flick, slowPush, whip } from '../../dev/motion/strokes';
+import { flick } from '../../dev/motion/moves';
+import { slowPush, whip } from '../../dev/motion/strokes';
 import { MINUTE_MS } from '../../src/domain/progress/dates';
 import { launchApp, TODAY, wait } from '../support/app';
 import { find, practise, startFreeHitting, swing, whips } from '../support/player';

@@ -4,7 +4,7 @@ import { selectSpeedTrend, selectStrokeMix, selectVolume } from '../../src/datab
 import { HOUR_MS, momentOf } from '../../src/domain/progress/dates';
 import { PERIOD_UNITS, periodOf } from '../../src/domain/progress/periods';
 import { SPORT_IDS, STROKES } from '../../src/domain/sports';
-import { summarise } from '../../src/domain/swing/summary';
+import { averageOf, fastestOf } from '../../src/domain/swing/summary';
 import { createFakeDisk } from '../fakes/disk.fake';
 import { createFakeSqlite } from '../fakes/sqlite.fake';
 import { saveSwings } from '../support/history';
@@ -60,15 +60,15 @@ describe.each(['Pacific/Auckland', 'America/Los_Angeles'])('in %s', (zone) => {
 
   test('the speed trend equals a plain summary of each bucket', () =>
     forAnyHistory(async (db, period, swings) => {
-      const like = ({ ballSpeedMs, saturated }) => ({
-        ballSpeedMs: expect.closeTo(ballSpeedMs),
+      const like = ({ ballSpeedMps, saturated }) => ({
+        ballSpeedMps: expect.closeTo(ballSpeedMps),
         saturated,
       });
       const expected = period.buckets.map((bucket) => {
         const padel = within(bucket, swings).filter(({ sport }) => sport === 'padel');
         return padel.length === 0
           ? null
-          : { best: like(summarise(padel).best), average: like(summarise(padel).average) };
+          : { best: like(fastestOf(padel)), average: like(averageOf(padel)) };
       });
       expect(await selectSpeedTrend(db, period, 'padel')).toMatchObject(expected);
     }));

@@ -1,11 +1,11 @@
 import { formatDuration, formatSpeed } from '../../src/helpers/format.helper';
 
 test('a speed rounds to the nearest whole number', () => {
-  expect(formatSpeed(25.25, false, 'kmh')).toBe('91 km/h');
+  expect(formatSpeed({ ballSpeedMps: 25.25, saturated: false }, 'kmh')).toBe('91 km/h');
 });
 
 test('a saturated speed rounds down', () => {
-  expect(formatSpeed(25.25, true, 'kmh')).toBe('≥ 90 km/h');
+  expect(formatSpeed({ ballSpeedMps: 25.25, saturated: true }, 'kmh')).toBe('≥ 90 km/h');
 });
 
 test.each([

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { flick } from '../../dev/motion/strokes';
+import { holdStill, inSequence } from '../../dev/motion/motion';
+import { flick, raiseToRead } from '../../dev/motion/moves';
+import { whip } from '../../dev/motion/strokes';
 import { wait } from '../support/app';
 import { find, pressBack, startFreeHitting, tap, whips } from '../support/player';
 
@@ -44,7 +46,7 @@ test.each([
 
 test('controls work when the sensor has gone silent in mid-swing', async () => {
   const phone = await startMoving();
-  phone.sensors.configure({ isStalled: true });
+  phone.sensors.configure({ stalled: 'gyroscope' });
   await wait(600);
 
   await tap('Stop');
@@ -75,4 +77,19 @@ test('TalkBack can stop a session while the phone moves', async () => {
   fireEvent(find('Stop'), 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
   await wait(100);
   expect(isStopped()).toBe(true);
+});
+
+test.each([
+  ['in the ready pose for half a second', holdStill(500), false],
+  ['in the ready pose for 1.6 s', holdStill(1600), true],
+  ['held up to be read', inSequence(raiseToRead(), holdStill(400)), true],
+])('after a stroke, a phone %s takes a touch: %s', async (_, pose, takesTouch) => {
+  const phone = await startFreeHitting();
+  const motion = inSequence(whip(), pose);
+  phone.sensors.play(motion);
+  await wait(motion.durationMs);
+
+  await tap('Stop');
+
+  expect(isStopped()).toBe(takesTouch);
 });

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { range, sum } from '../../src/domain/math';
-import { blockIndexAt, countsAsFinished } from '../../src/domain/workout/progress';
-import { initialWorkoutState, workoutReducer } from '../../src/reducers/workout.reducer';
+import { workoutReducer } from '../../src/reducers/workout.reducer';
+import { blockIndexAt, countsAsFinished, initialWorkoutRun } from '../../src/reducers/workoutRun';
 
 const block = (type, target, restSec = 0) => ({ stroke: 'forehand', type, target, restSec });
-const at = (nowMs, type, peakMs = nowMs) => ({ type, nowMs, peakMs });
+const at = (nowMs, type, atMs = nowMs) => ({ type, nowMs, atMs });
 
 /** The first block's work begins at time 0. */
 const play = (blocks, ...actions) =>
-  [at(-3000, 'start'), ...actions].reduce(workoutReducer, initialWorkoutState(blocks));
+  [at(-3000, 'start'), ...actions].reduce(workoutReducer, initialWorkoutRun(blocks));
 
 test('a 3 s stall does not lengthen a rest', () => {
   const state = play(
@@ -70,7 +70,7 @@ describe('in any order of actions', () => {
   );
   const anySteps = fc.array(
     fc.record({
-      type: fc.constantFrom('swing', 'swing', 'tick', 'pause', 'skip', 'end', 'start'),
+      type: fc.constantFrom('swing', 'swing', 'tick', 'pause', 'skip', 'stop', 'start'),
       afterMs: fc.nat(4000),
       lateMs: fc.nat(1800),
     }),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { holdStill, inSequence, repeated } from '../../dev/motion/motion';
-import { flick } from '../../dev/motion/strokes';
+import { flick } from '../../dev/motion/moves';
 import { DEMO } from '../../src/domain/access/allowance';
 import { closeApp, launchApp, restartApp, wait } from '../support/app';
 import {

@@ -1,9 +1,12 @@
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { holdStill, inSequence, samplesOf } from '../../dev/motion/motion';
-import { flick } from '../../dev/motion/strokes';
+import { holdStill, inSequence } from '../../dev/motion/motion';
+import { flick, twirl } from '../../dev/motion/moves';
+import { csvOfSamples } from '../../dev/motion/recording';
+import { whip } from '../../dev/motion/strokes';
+import { samplesAround } from '../support/detection';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'thwock-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -14,8 +17,7 @@ function fileWith(name, text) {
   return file;
 }
 
-const csvOf = (motion) =>
-  ['t_ms,gx,gy,gz', ...samplesOf(motion).map((sample) => Object.values(sample).join())].join('\n');
+const csvOf = (motion) => csvOfSamples(samplesAround(motion));
 
 const run = (script, ...args) =>
   spawnSync('npm', ['run', '--silent', script, '--', ...args], { encoding: 'utf8' });
@@ -25,8 +27,13 @@ test('swings --json prints a line for each swing', () => {
 
   expect(JSON.parse(run('swings', '--json', file).stdout)).toEqual({
     file,
-    peakMs: 200,
-    countedMs: 400,
+    stroke: 'forehand',
+    spin: 'flat',
+    pathDeg: expect.closeTo(0, -1),
+    faceDeg: expect.closeTo(0, -1),
+    peakMs: 1200,
+    contactMs: 1200,
+    countedMs: 2800,
     soundMs: null,
     peakAngVel: 10,
     headSpeedMs: 5.5,
@@ -53,8 +60,39 @@ test('score shows the bare rule counting a backswing and a recovery', () => {
   );
   fileWith(
     'manifest.json',
-    JSON.stringify({ recordings: [{ file: 'whip.csv', modelLabelledPeaksMs: [900] }] }),
+    JSON.stringify({ recordings: [{ file: 'whip.csv', modelLabelledPeaksMs: [1900] }] }),
   );
 
-  expect(run('score', folder).stdout).toMatch(/Precision +33.3% +100.0%/);
+  expect(run('score', folder).stdout).toMatch(/Precision, % +33.3 +100/);
+});
+
+test('score fails when a known set falls under its limit', () => {
+  mkdirSync(path.join(folder, 'small-cases'));
+  fileWith('small-cases/twirl.csv', csvOf(twirl()));
+  fileWith(
+    'small-cases/manifest.json',
+    JSON.stringify({ recordings: [{ file: 'twirl.csv', modelLabelledPeaksMs: [1300] }] }),
+  );
+
+  expect(run('score', path.join(folder, 'small-cases'))).toMatchObject({
+    status: 1,
+    stderr: 'small-cases: "Files exactly right, %" must be 100 or more\n',
+  });
+});
+
+test('swings --hand left takes an anticlockwise stroke for a backhand', () => {
+  const file = fileWith('left.csv', csvOf(whip()));
+
+  expect(JSON.parse(run('swings', '--json', '--hand', 'left', file).stdout).stroke).toBe(
+    'backhand',
+  );
+});
+
+test('swings counts a recording of the gyroscope alone, and says that its arm is modelled', () => {
+  const file = fileWith('turns.csv', csvOf(whip()).replace(/(,[^,\n]*){3}$/gm, ''));
+
+  expect(run('swings', file)).toMatchObject({
+    stdout: expect.stringContaining('1 swing, 1 hit'),
+    stderr: expect.stringContaining('modelled arm'),
+  });
 });

@@ -1,8 +1,9 @@
-import { Gyroscope } from 'expo-sensors';
-import { createGyroscope } from '../../src/services/sensors.service';
+import { Accelerometer, Gyroscope } from 'expo-sensors';
+import { createAccelerometer, createGyroscope } from '../../src/services/sensors.service';
 
 jest.mock('expo-sensors', () => ({
   Gyroscope: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
+  Accelerometer: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
 }));
 
 test('a sample’s time is the sensor’s own, in milliseconds', () => {
@@ -14,6 +15,17 @@ test('a sample’s time is the sensor’s own, in milliseconds', () => {
   createGyroscope(null).subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith({ tMs: 86_400_250, x: 1, y: 2, z: 3 });
+});
+
+test('the accelerometer’s g become m/s²', () => {
+  Accelerometer.addListener.mockImplementation((listener) =>
+    listener({ x: 0, y: 2, z: 1, timestamp: 1 }),
+  );
+  const listener = jest.fn();
+
+  createAccelerometer().subscribe(listener);
+
+  expect(listener).toHaveBeenCalledWith({ tMs: 1000, x: 0, y: 19.62, z: 9.81 });
 });
 
 test.each([

@@ -1,10 +1,12 @@
 import { holdStill, inSequence, repeated } from '../../dev/motion/motion';
-import { dink, flick, slowPush, volley, whip } from '../../dev/motion/strokes';
+import { flick } from '../../dev/motion/moves';
+import { dink, slowPush, volley, whip } from '../../dev/motion/strokes';
 import { COUNTDOWN_SEC } from '../../src/constants/session.constants';
 import { openCore } from '../../src/core';
 import { sum } from '../../src/domain/math';
 import { BUILT_IN_WORKOUTS } from '../../src/domain/workout/builtInWorkouts';
-import { createWorkoutSession } from '../../src/session/workoutSession';
+import { workoutMode } from '../../src/session/modes/workoutMode';
+import { createSwingSession } from '../../src/session/swingSession';
 import { createPhone } from '../fakes/phone.fake';
 import { loadSqlJs } from '../fakes/sqlite.fake';
 import { advanceTime, freezeTimeAt } from '../support/time';
@@ -25,10 +27,10 @@ async function startWorkout(workout, engineState = 'working') {
   const phone = createPhone();
   phone.speech.engine.state = engineState;
   phone.sensors.configure({ rateHz: 100 });
-  const session = createWorkoutSession(await openCore(phone.services), {
-    sport: 'tennis',
-    ...workout,
-  });
+  const session = createSwingSession(
+    await openCore(phone.services),
+    workoutMode({ sport: 'tennis', ...workout }),
+  );
   await session.open();
   await advanceTime(COUNTDOWN_SEC * 1000);
   return { phone, run: () => session.live.getState().run };

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { holdStill, inSequence, repeated } from '../../dev/motion/motion';
+import { flick, raiseToRead } from '../../dev/motion/moves';
 import { whip } from '../../dev/motion/strokes';
 import { COUNTDOWN_SEC } from '../../src/constants/session.constants';
 import { launchApp, wait } from './app';
@@ -73,7 +74,7 @@ export async function startCapture() {
 /** From Home to the viewer of a new replay. */
 export async function recordReplay(phone, motion = whip()) {
   await startCapture();
-  await swing(phone, inSequence(motion, holdStill(1000)));
+  await swing(phone, inSequence(motion, holdStill(3500)));
 }
 
 export function fillDisk(phone) {
@@ -85,3 +86,9 @@ export const storedCount = (phone, table) =>
   phone.sqlite.query(`SELECT count(*) AS count FROM ${table}`)[0].count;
 
 export const storedValue = (phone, key) => JSON.parse(phone.storage.items.get(key) ?? null);
+
+/** A slow push that is still in doubt, with the phone then held up so that its controls answer. */
+export async function pushAndLook(phone) {
+  phone.sensors.play(inSequence(flick(8, 400), raiseToRead()));
+  await wait(1400);
+}

@@ -1,26 +1,21 @@
+import { greatest } from 'd3-array';
 import { holdStill, inSequence, samplesOf } from '../../dev/motion/motion';
-import { READY_UP } from '../../dev/motion/strokes';
 import { sampleSwing } from '../../dev/sampleHistory';
-import { lengthOf } from '../../src/domain/math';
-import { fastestOf, recordMotion } from '../../src/domain/replay/recordMotion';
+import { lengthOf } from '../../src/domain/motion/vector';
+import { recordMotion } from '../../src/domain/replay/recordMotion';
 import { replayModelOf } from '../../src/domain/replay/replayModel';
-import { WINDOW_MS, windowAround } from '../../src/domain/replay/window';
+import { WINDOW_MS } from '../../src/domain/replay/window';
+import { measuresOf } from '../../src/domain/swing/measures';
 
 /** The replay that a capture of `motion` would store. */
 export function replayOf(motion, fields) {
-  const samples = samplesOf(inSequence(holdStill(200), motion, holdStill(WINDOW_MS)));
-  const peak = fastestOf(samples);
-  const window = windowAround(samples, peak.tMs);
+  const samples = samplesOf(inSequence(holdStill(3000), motion, holdStill(WINDOW_MS)));
+  const { tMs: peakMs, turn } = greatest(samples, (sample) => lengthOf(sample.turn));
+  const how = { peakMs, rangeRadS: Infinity, sport: 'tennis', hand: 'right', ...fields };
 
   return {
-    ...sampleSwing({ at: 0, peakAngVel: lengthOf(peak), ...fields }),
-    ...recordMotion({
-      samples,
-      up: motion.startUp ?? READY_UP,
-      window,
-      peakMs: peak.tMs,
-      rangeRadS: Infinity,
-    }),
+    ...sampleSwing({ at: 0, peakAngVel: lengthOf(turn), ...fields }),
+    ...recordMotion(samples, { ...how, ...measuresOf(samples, how) }),
     name: 'Replay',
     hand: 'right',
     createdAt: 0,

@@ -1,27 +1,30 @@
 import { View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
+import { PHASES } from '../../constants/session.constants';
 import { styles } from '../../styles/replays.styles';
 import { colors } from '../../theme';
 import { Note } from '../Note';
 
-const GOT_IT = { icon: 'check-circle', title: 'Got it', detail: 'Building your replay' };
+function promptOf({ phase, take }) {
+  if (!take) return { icon: 'tennis-ball', title: 'Ready', detail: 'Play your stroke' };
+  const isFinal = take.isSure || phase === PHASES.finished;
+  return {
+    icon: 'check-circle',
+    title: 'Got it',
+    detail: isFinal ? 'Saving your replay' : 'A faster one takes its place',
+  };
+}
 
-const PROMPTS = {
-  steadying: { icon: 'hand-back-right', title: 'Hold still', detail: 'in your ready position' },
-  ready: { icon: 'tennis-ball', title: 'Ready', detail: 'Play your stroke' },
-  following: GOT_IT,
-  saving: GOT_IT,
-  saved: GOT_IT,
-};
-
-export function CapturePrompt({ phase }) {
-  const { icon, title, detail } = PROMPTS[phase];
+export function CapturePrompt({ run }) {
+  const { icon, title, detail } = promptOf(run);
 
   return (
-    <View aria-live="polite" style={styles.prompt}>
-      <Icon source={icon} size={128} color={phase === 'steadying' ? colors.silver : colors.ball} />
+    <View accessible aria-live="polite" style={styles.prompt}>
+      <Icon source={icon} size={128} color={colors.ball} />
       <Text variant="displayMedium">{title}</Text>
-      <Note variant="titleLarge">{detail}</Note>
+      <Note variant="titleLarge" centered>
+        {detail}
+      </Note>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function ReplayFigures({ replay, model, showsSpeeds }) {
   return (
     <Row style={{ alignItems: 'flex-start', gap: space.xs }}>
       <SpeedFigure centered swing={replay} label="Ball (est.)" />
-      <SpeedFigure centered swing={replay} label="Racket" field="headSpeedMs" />
+      <SpeedFigure centered swing={replay} label="Racket" field="headSpeedMps" />
       <Figure centered label="Face" value={`${Math.abs(openDeg)}°`} unit={faceWordOf(openDeg)} />
     </Row>
   );

@@ -7,7 +7,7 @@ import { StarAction } from './StarAction';
 
 export function ReplayRow({ replay, onOpen }) {
   const { units } = useSettings().settings;
-  const speed = useAccess().speeds && formatSpeed(replay.ballSpeedMs, replay.saturated, units);
+  const speed = useAccess().speeds && formatSpeed(replay, units);
 
   return (
     <ListRow

@@ -1,5 +1,6 @@
+import { COUNTDOWN_SEC } from '../../constants/session.constants';
 import { BigReadout } from './BigReadout';
 
-export const Countdown = ({ secondsLeft }) => (
-  <BigReadout heading="Take your grip" value={secondsLeft} isLit />
+export const Countdown = ({ run }) => (
+  <BigReadout heading="Take your grip" value={run.secondsLeft ?? COUNTDOWN_SEC} isLit />
 );

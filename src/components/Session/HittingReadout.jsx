@@ -1,6 +1,9 @@
 import { useWindowDimensions, View } from 'react-native';
-import { hasHits } from '../../domain/swing/summary';
-import { newRecordOf } from '../../stores/live.store';
+import { Text } from 'react-native-paper';
+import { PHASES } from '../../constants/session.constants';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
+import { fastestOf, isScored } from '../../domain/swing/summary';
+import { strokeNameOf } from '../../helpers/format.helper';
 import { styles } from '../../styles/session.styles';
 import { SpeedFigure } from '../Figure';
 import { Note } from '../Note';
@@ -25,28 +28,28 @@ function Speeds({ last, best }) {
       )}
       <Row style={styles.figures}>
         {!isRoomy && <SpeedFigure centered swing={last} />}
-        <SpeedFigure centered swing={last} field="headSpeedMs" />
+        <SpeedFigure centered swing={last} field="headSpeedMps" />
         <SpeedFigure centered swing={best} label="Session best" />
       </Row>
     </Panel>
   );
 }
 
-function Verdict({ live, kind, showsSpeeds }) {
-  const last = live.swings.at(-1);
-  if (live.phase === 'paused') return <Tag icon="pause">Paused</Tag>;
+function Verdict({ run, last, kind, showsSpeeds }) {
+  if (run.phase === PHASES.paused) return <Tag icon="pause">Paused</Tag>;
   if (!last) return <Note variant="titleMedium">Swing when you’re ready</Note>;
-  if (showsSpeeds && newRecordOf(live) === last) return <Tag icon="trophy">New record!</Tag>;
-  if (!hasHits(kind)) return <Note variant="titleMedium">Keep it flowing</Note>;
-  return last.hit ? (
-    <Tag icon="tennis-ball">Thwock!</Tag>
-  ) : (
-    <Note variant="titleMedium">Silent. Loosen up and whip it</Note>
+  if (showsSpeeds && last.record) return <Tag icon="trophy">New record!</Tag>;
+  if (last.hit) return <Tag icon="tennis-ball">Thwock!</Tag>;
+
+  const wantsSpeed = SESSION_KINDS[kind].hasHits && isScored(last);
+  return (
+    <Note variant="titleMedium">
+      {wantsSpeed ? 'Silent. Loosen up and whip it' : 'Keep it flowing'}
+    </Note>
   );
 }
 
-export function HittingReadout({ live, kind, showsSpeeds }) {
-  const { swings, best } = live;
+export function HittingReadout({ session: { kind, showsSpeeds }, live: { run, swings } }) {
   const last = swings.at(-1);
 
   return (
@@ -57,9 +60,10 @@ export function HittingReadout({ live, kind, showsSpeeds }) {
         isLit={last?.hit}
       />
       <View style={styles.verdict}>
-        <Verdict live={live} kind={kind} showsSpeeds={showsSpeeds} />
+        {last && <Text variant="headlineSmall">{strokeNameOf(last)}</Text>}
+        <Verdict run={run} last={last} kind={kind} showsSpeeds={showsSpeeds} />
       </View>
-      {showsSpeeds && <Speeds last={last} best={best} />}
+      {showsSpeeds && <Speeds last={last} best={fastestOf(swings)} />}
     </>
   );
 }

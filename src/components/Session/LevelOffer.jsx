@@ -1,13 +1,13 @@
 import { LEVEL_LABELS } from '../../constants/labels.constants';
 import { LEVELS, suggestLevel } from '../../domain/swing/levels';
-import { summarise } from '../../domain/swing/summary';
+import { hitScoreOf } from '../../domain/swing/summary';
 import { useSettings } from '../../hooks/useSettings';
 import { Callout } from '../Callout';
 
 /** Offers another level when `playedLevel` proved too easy or too hard. */
 export function LevelOffer({ swings, playedLevel }) {
   const { settings, change } = useSettings();
-  const level = suggestLevel(playedLevel, summarise(swings));
+  const level = suggestLevel(playedLevel, hitScoreOf(swings));
   if (!level) return null;
 
   const name = LEVEL_LABELS[level];

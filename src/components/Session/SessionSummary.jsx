@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
-import { hasHits } from '../../domain/swing/summary';
+import { PHASES } from '../../constants/session.constants';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
 import { formatSpeed } from '../../helpers/format.helper';
-import { newRecordOf } from '../../stores/live.store';
 import { Callout } from '../Callout';
 import { GoalPanel } from '../GoalPanel';
 import { Placeholder } from '../Placeholder';
@@ -11,13 +11,13 @@ import { LevelOffer } from './LevelOffer';
 import { SessionControls } from './SessionControls';
 import { SwingSummary } from './SwingSummary';
 
-/** The screen that ends a session. Without `onKeepGoing`, it cannot be taken up again. */
-export function SessionSummary({ session, kind, title, message, onKeepGoing, onDone, children }) {
+/** The screen that ends a session. One that the player stopped can be taken up again. */
+export function SessionSummary({ session, title, message, onDone, children }) {
   const live = useStore(session.live);
-  const { settings, showsSpeeds } = session;
-  const record = showsSpeeds && newRecordOf(live);
+  const { kind, settings, showsSpeeds } = session;
+  const record = showsSpeeds && live.swings.findLast((swing) => swing.record);
   const hasSwings = live.swings.length > 0;
-  const keepGoing = { icon: 'play', label: 'Keep going', action: onKeepGoing };
+  const keepGoing = { icon: 'play', label: 'Keep going', action: session.start };
   const done = { icon: 'check', label: 'Done', action: onDone, isMain: true };
 
   return (
@@ -29,7 +29,7 @@ export function SessionSummary({ session, kind, title, message, onKeepGoing, onD
           <Callout
             icon="trophy"
             title="New record!"
-            message={`Your fastest ${settings.sport} ball yet: ${formatSpeed(record.ballSpeedMs, record.saturated, settings.units)}.`}
+            message={`Your fastest ${settings.sport} ball yet: ${formatSpeed(record, settings.units)}.`}
           />
         )}
         {hasSwings ? (
@@ -41,7 +41,7 @@ export function SessionSummary({ session, kind, title, message, onKeepGoing, onD
             message="A session with no swings isn’t saved."
           />
         )}
-        {hasSwings && hasHits(kind) && (
+        {hasSwings && SESSION_KINDS[kind].hasHits && (
           <LevelOffer swings={live.swings} playedLevel={settings.level} />
         )}
         <GoalPanel />
@@ -51,7 +51,7 @@ export function SessionSummary({ session, kind, title, message, onKeepGoing, onD
         <SessionControls
           session={session}
           hasHint={false}
-          controls={onKeepGoing ? [keepGoing, done] : [done]}
+          controls={live.run.phase === PHASES.stopped ? [keepGoing, done] : [done]}
         />
       </ScreenFooter>
     </Screen>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import { fasterOf } from '../../domain/swing/summary';
+import { fastestOf } from '../../domain/swing/summary';
 import { countOf } from '../../helpers/format.helper';
 import { useWidth } from '../../hooks/useWidth';
 import { space } from '../../theme';
@@ -14,11 +14,11 @@ export function SwingBars({ swings, marksHits }) {
   const theme = useTheme();
   const [width, onLayout] = useWidth(4 * space.lg);
   const step = Math.min(MAX_STEP, width / swings.length);
-  const fastestMps = swings.reduce(fasterOf).headSpeedMs;
+  const fastestMps = fastestOf(swings).headSpeedMps;
 
   const bars = swings.map((swing, index) => ({
     isLit: swing.hit || !marksHits,
-    path: `M${(index + 0.5) * step} ${HEIGHT}v${(-HEIGHT * swing.headSpeedMs) / fastestMps}`,
+    path: `M${(index + 0.5) * step} ${HEIGHT}v${(-HEIGHT * swing.headSpeedMps) / fastestMps}`,
   }));
   const pathOf = (isLit) =>
     bars

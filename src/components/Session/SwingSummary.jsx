@@ -1,5 +1,6 @@
 import { useTheme } from 'react-native-paper';
-import { hasHits, summarise } from '../../domain/swing/summary';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
+import { averageOf, fastestOf, hitScoreOf } from '../../domain/swing/summary';
 import { formatCount, formatPercent } from '../../helpers/format.helper';
 import { Figure, SpeedFigure } from '../Figure';
 import { Legend } from '../Legend';
@@ -10,21 +11,21 @@ import { SwingBars } from './SwingBars';
 
 export function SwingSummary({ swings, kind, showsSpeeds }) {
   const theme = useTheme();
-  const { count, hitRate, best, average } = summarise(swings);
-  const marksHits = hasHits(kind);
+  const { hits, tries } = hitScoreOf(swings);
+  const marksHits = SESSION_KINDS[kind].hasHits && tries > 0;
 
   return (
     <Panel>
       <Row>
-        <Figure variant="displayMedium" label="Swings" value={formatCount(count)} />
+        <Figure variant="displayMedium" label="Swings" value={formatCount(swings.length)} />
         {marksHits && (
-          <Figure variant="displayMedium" label="Hit rate" value={formatPercent(hitRate)} />
+          <Figure variant="displayMedium" label="Hit rate" value={formatPercent(hits / tries)} />
         )}
       </Row>
       {showsSpeeds && (
         <Row>
-          <SpeedFigure label="Best" swing={best} />
-          <SpeedFigure label="Average" swing={average} />
+          <SpeedFigure label="Best" swing={fastestOf(swings)} />
+          <SpeedFigure label="Average" swing={averageOf(swings)} />
         </Row>
       )}
       <SwingBars swings={swings} marksHits={marksHits} />

@@ -1,4 +1,4 @@
-import { SESSION_LABELS } from '../../constants/labels.constants';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
 import { formatDuration, formatMoment } from '../../helpers/format.helper';
 import { useSessionSwingsQuery } from '../../hooks/queries/useSessionSwingsQuery';
 import { useAccess } from '../../hooks/useAccess';
@@ -7,7 +7,7 @@ import { QueryResult } from '../QueryResult';
 import { SwingSummary } from '../Session/SwingSummary';
 import { Sheet } from '../Sheet';
 
-export const sessionTitleOf = (session) => session.workoutName ?? SESSION_LABELS[session.kind];
+export const sessionTitleOf = (session) => session.workoutName ?? SESSION_KINDS[session.kind].label;
 
 export function PastSessionSheet({ session, onDismiss }) {
   const swings = useSessionSwingsQuery(session);

@@ -18,13 +18,7 @@ export function Records() {
       left={<SportIcon sport={sport} />}
       title={SPORT_LABELS[sport]}
       detail={record ? formatDate(record.date) : 'No swings yet'}
-      right={
-        record && (
-          <Text variant="titleLarge">
-            {formatSpeed(record.ballSpeedMs, record.saturated, units)}
-          </Text>
-        )
-      }
+      right={record && <Text variant="titleLarge">{formatSpeed(record, units)}</Text>}
     />
   );
 

@@ -1,8 +1,9 @@
 import { line } from 'd3-shape';
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
 import { UNIT_LABELS } from '../../constants/labels.constants';
-import { fasterOf } from '../../domain/swing/summary';
-import { formatSpeed, inUnits } from '../../helpers/format.helper';
+import { fastestOf } from '../../domain/swing/summary';
+import { inUnits } from '../../domain/swing/units';
+import { formatSpeed } from '../../helpers/format.helper';
 import { useSpeedTrendQuery } from '../../hooks/queries/useSpeedTrendQuery';
 import { useSettings } from '../../hooks/useSettings';
 import { colors, fonts } from '../../theme';
@@ -39,13 +40,10 @@ function Series({ points, color }) {
 
 export function SpeedChart({ period, sport, field, width }) {
   const { units } = useSettings().settings;
-  const textOf = (speeds) => formatSpeed(speeds[field], speeds.saturated, units);
+  const textOf = (speeds) => formatSpeed(speeds, units, field);
 
   function chartOf(buckets) {
-    const best = buckets
-      .filter(Boolean)
-      .map((bucket) => bucket.best)
-      .reduce(fasterOf, null);
+    const best = fastestOf(buckets.filter(Boolean).map((bucket) => bucket.best));
     const valueTextOf = (index) =>
       buckets[index]
         ? `best ${textOf(buckets[index].best)}, average ${textOf(buckets[index].average)}`

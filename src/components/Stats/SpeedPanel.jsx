@@ -10,7 +10,7 @@ import { SpeedChart } from './SpeedChart';
 
 export function SpeedPanel({ unit, paging, periodAt }) {
   const [sport, setSport] = useState(useSettings().settings.sport);
-  const [field, setField] = useState('ballSpeedMs');
+  const [field, setField] = useState('ballSpeedMps');
 
   return (
     <Panel title="Speed trend">

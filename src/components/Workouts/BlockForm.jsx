@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { STROKE_LABELS } from '../../constants/labels.constants';
+import { strokesIn } from '../../domain/sports';
 import { fieldErrorsOf } from '../../domain/typedInput';
 import { blockSchema } from '../../domain/workout/workout';
+import { labelsOf } from '../../helpers/format.helper';
 import { ActionButton } from '../ActionButton';
 import { Choices } from '../Choices';
 import { Field } from '../Field';
@@ -9,7 +11,7 @@ import { Fill, Row } from '../Row';
 
 const TYPE_LABELS = { reps: 'Reps', timed: 'Timed' };
 
-export function BlockForm({ block, onSubmit }) {
+export function BlockForm({ sport, block, onSubmit }) {
   const [form, setForm] = useState({
     ...block,
     target: String(block.target),
@@ -27,7 +29,12 @@ export function BlockForm({ block, onSubmit }) {
 
   return (
     <>
-      <Choices label="Stroke" labels={STROKE_LABELS} value={form.stroke} onChange={set('stroke')} />
+      <Choices
+        label="Stroke"
+        labels={labelsOf(strokesIn(sport), STROKE_LABELS)}
+        value={form.stroke}
+        onChange={set('stroke')}
+      />
       <Choices label="Type" labels={TYPE_LABELS} value={form.type} onChange={set('type')} />
       <Row style={{ alignItems: 'flex-start' }}>
         <Fill>

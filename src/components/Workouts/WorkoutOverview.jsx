@@ -3,7 +3,7 @@ import { Text } from 'react-native-paper';
 import { ROUTES } from '../../constants/routes.constants';
 import { deleteWorkout } from '../../database/workouts.sql';
 import { nameOfCopy } from '../../domain/workout/workout';
-import { useHasGyroscope } from '../../hooks/queries/useHasGyroscope';
+import { useMissingSensor } from '../../hooks/queries/useMissingSensor';
 import { useAccess } from '../../hooks/useAccess';
 import { useFirstGuide } from '../../hooks/useFirstGuide';
 import { useGate } from '../../hooks/useGate';
@@ -14,7 +14,7 @@ import { DeleteAction } from '../DeleteAction';
 import { GuideSheet } from '../Guide/GuideSheet';
 import { IconAction } from '../IconAction';
 import { IconLine } from '../IconLine';
-import { NoGyroscope } from '../NoGyroscope';
+import { MissingSensor } from '../MissingSensor';
 import { Note } from '../Note';
 import { Fill, Row } from '../Row';
 import { Screen, ScreenBody, ScreenFooter } from '../Screen';
@@ -26,7 +26,7 @@ import { blockTextOf, lengthTextOf } from './workoutText';
 export function WorkoutOverview({ workout, onStart }) {
   const navigation = useNavigation();
   const access = useAccess();
-  const lacksGyroscope = useHasGyroscope() === false;
+  const missingSensor = useMissingSensor();
   const gate = useGate();
   const write = useWrite();
   const leave = useLeave();
@@ -67,7 +67,7 @@ export function WorkoutOverview({ workout, onStart }) {
             <Note>{lengthTextOf(blocks)}</Note>
           </Fill>
         </Row>
-        {lacksGyroscope && <NoGyroscope />}
+        {missingSensor && <MissingSensor sensor={missingSensor} />}
         {workout.tip && <IconLine icon="whistle">{workout.tip}</IconLine>}
         <BlockList blocks={blocks} textOf={blockTextOf} />
       </ScreenBody>
@@ -80,7 +80,7 @@ export function WorkoutOverview({ workout, onStart }) {
           </Note>
         )}
         <ActionButton
-          disabled={lacksGyroscope}
+          disabled={Boolean(missingSensor)}
           onPress={() => gate('workouts', () => afterGuide(onStart))}
         >
           Start

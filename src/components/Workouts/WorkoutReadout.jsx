@@ -1,6 +1,6 @@
-import { COUNTDOWN_SEC } from '../../constants/session.constants';
-import { stageOf } from '../../domain/workout/progress';
 import { countOf, formatClock, strokesOf } from '../../helpers/format.helper';
+import { isCountingDown } from '../../reducers/run.reducer';
+import { stageOf } from '../../reducers/workoutRun';
 import { BigReadout } from '../Session/BigReadout';
 import { Countdown } from '../Session/Countdown';
 
@@ -8,9 +8,7 @@ const timerOf = (seconds) => (seconds < 60 ? seconds : formatClock(seconds));
 
 export function WorkoutReadout({ run }) {
   const { blocks, index, reps } = run;
-  if (run.phase === 'ready' || run.phase === 'countdown') {
-    return <Countdown secondsLeft={run.secondsLeft ?? COUNTDOWN_SEC} />;
-  }
+  if (isCountingDown(run)) return <Countdown run={run} />;
 
   const isPaused = run.phase === 'paused';
   const { phase, secondsLeft } = stageOf(run);

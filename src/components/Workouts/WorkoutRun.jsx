@@ -1,19 +1,15 @@
-import {
-  countsAsFinished,
-  overallShareOf,
-  stageOf,
-  workedSecOf,
-} from '../../domain/workout/progress';
 import { countOf, formatPercent, strokesOf } from '../../helpers/format.helper';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
-import { createWorkoutSession } from '../../session/workoutSession';
+import { isOver } from '../../reducers/run.reducer';
+import { countsAsFinished, overallShareOf, stageOf, workedSecOf } from '../../reducers/workoutRun';
+import { workoutMode } from '../../session/modes/workoutMode';
 import { Meter } from '../Meter';
 import { Note } from '../Note';
 import { Panel } from '../Panel';
 import { Screen, ScreenBody, ScreenFooter } from '../Screen';
-import { SensorWarning } from '../Session/SensorWarning';
+import { HaltReason } from '../Session/HaltReason';
 import { SessionControls } from '../Session/SessionControls';
 import { SessionHeading } from '../Session/SessionHeading';
 import { SessionSummary } from '../Session/SessionSummary';
@@ -33,19 +29,16 @@ function nextTextOf(run) {
 }
 
 export function WorkoutRun({ workout }) {
-  const { session, live } = useSession((core) => createWorkoutSession(core, workout));
+  const { session, live } = useSession(() => workoutMode(workout));
   const { run } = live;
-  const isOver = run.phase === 'ended' || run.phase === 'finished';
   const leave = useLeave();
-  useBackGuard(session, isOver ? null : session.end);
+  useBackGuard(session, isOver(run) ? null : session.stop);
 
-  if (isOver) {
+  if (isOver(run)) {
     return (
       <SessionSummary
         session={session}
-        kind="workout"
         title={countsAsFinished(run) ? 'Workout complete' : 'Workout ended'}
-        onKeepGoing={run.phase === 'ended' && session.start}
         onDone={leave}
       >
         <BlockList
@@ -57,7 +50,7 @@ export function WorkoutRun({ workout }) {
   }
 
   const share = overallShareOf(run);
-  const end = { icon: 'stop', label: 'End', action: session.end };
+  const end = { icon: 'stop', label: 'End', action: session.stop };
   const controls =
     run.phase === 'paused'
       ? [{ icon: 'play', label: 'Resume', action: session.start, isMain: true }, end]
@@ -80,7 +73,7 @@ export function WorkoutRun({ workout }) {
           accessible
           aria-label={`${formatPercent(share)} of the workout done`}
         />
-        <SensorWarning health={live.sensorHealth} />
+        <HaltReason run={run} />
         <WorkoutReadout run={run} />
         <Panel>
           <Note variant="titleLarge" centered>

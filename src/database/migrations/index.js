@@ -1,4 +1,5 @@
 import { FIRST_TABLES } from './001-firstTables';
+import { SWING_MEASURES } from './002-swingMeasures';
 
 /** Migration N takes the database to format N. Add to the end, and never edit a released one. */
-export const MIGRATIONS = [FIRST_TABLES];
+export const MIGRATIONS = [FIRST_TABLES, SWING_MEASURES];

@@ -17,7 +17,6 @@ export function accessFor({ allowance, entitlement, now }) {
     workouts,
     capture,
     rally: true,
-    rallySpeeds: freeHitting,
     speeds: extras,
     builder: extras,
     graphs: extras,

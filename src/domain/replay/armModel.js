@@ -1,7 +1,6 @@
 import { CatmullRomCurve3, MathUtils, Vector3 } from 'three';
 import { clamp, lerp } from '../math';
-import { changesSides } from '../sports';
-import { SWEET_SPOT_M } from './courts';
+import { isTouchStroke, SPORTS } from '../sports';
 import { UP } from './orientation';
 import { shotOf } from './shots';
 
@@ -58,7 +57,7 @@ export const mirrorOf = (playingHand) => (playingHand === 'left' ? -1 : 1);
 
 /** 1 on the forehand side and -1 on the backhand side. */
 function wingOf(stroke, shaftX) {
-  if (changesSides(stroke)) return shaftX < 0 ? -1 : 1;
+  if (isTouchStroke(stroke)) return shaftX < 0 ? -1 : 1;
   return stroke === 'backhand' ? -1 : 1;
 }
 
@@ -80,7 +79,9 @@ export function createArmModel({ sport, stroke, hand }, shaftAtContact) {
 
   const [sideM, heightM, forwardM] = shot.contact;
   const zone = new Vector3(sideM * wing, heightM, -forwardM);
-  const toHead = new Vector3(shaft[0] * wing, shaft[1], shaft[2]).setLength(SWEET_SPOT_M[sport]);
+  const toHead = new Vector3(shaft[0] * wing, shaft[1], shaft[2]).setLength(
+    SPORTS[sport].sweetSpotM,
+  );
   const contact = { hand: zone.clone().sub(toHead), turn: path.contactTurn };
 
   const sized = (key) => ({

@@ -1,4 +1,5 @@
-const GRAVITY_M_S2 = 9.81;
+import { GRAVITY_MPS2 } from '../motion/samples';
+
 const AIR_KG_M3 = 1.2;
 
 export const BALL_STEP_MS = 10;
@@ -11,7 +12,7 @@ function flyOneStep({ x, y, z, vx, vy, vz }, { massKg, radiusM, drag }, topspin)
   const levelRate = air * ((topspin * vy) / level - drag);
   const [ax, ay, az] = [
     levelRate * vx,
-    -GRAVITY_M_S2 - air * (drag * vy + topspin * level),
+    -GRAVITY_MPS2 - air * (drag * vy + topspin * level),
     levelRate * vz,
   ];
 

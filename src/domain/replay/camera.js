@@ -1,6 +1,6 @@
 import { Box3, MathUtils, Vector3 } from 'three';
 import { clamp, lerp } from '../math';
-import { SWEET_SPOT_M } from './courts';
+import { SPORTS } from '../sports';
 import { directionOf, onHittingSide, openingAnglesOf } from './openingAngles';
 import { UP } from './orientation';
 import { pointOnRacket } from './replayModel';
@@ -59,7 +59,7 @@ export const zoomed = (camera, factor) => ({
 export function createCameraRig(model, aspect) {
   const { stance, contact } = model;
   const stroke = [
-    ...model.swingPoses.map((pose) => pointOnRacket(pose, SWEET_SPOT_M[model.sport] + 0.25)),
+    ...model.swingPoses.map((pose) => pointOnRacket(pose, SPORTS[model.sport].sweetSpotM + 0.25)),
     ...model.swingPoses.map((pose) => pose.hand),
     model.contactZone,
     stance.clone().setY(0.15),

@@ -38,6 +38,3 @@ export const BALLS = {
   padel: { massKg: 0.0577, radiusM: 0.0328, drag: 0.507, bounce: 0.745 },
   pickleball: { massKg: 0.0243, radiusM: 0.037, drag: 0.4, bounce: 0.62 },
 };
-
-/** From the middle of the hand to the middle of the hitting face. */
-export const SWEET_SPOT_M = { tennis: 0.45, padel: 0.265, pickleball: 0.21 };

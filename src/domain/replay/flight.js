@@ -61,7 +61,7 @@ const offWalls =
  * A good shot of this stroke from the point `from`, up to its second bounce. It illustrates the
  * estimated speed: a ball launched along the measured face would nearly always miss.
  */
-export function flightOf({ sport, stroke, ballSpeedMs, from }) {
+export function flightOf({ sport, stroke, ballSpeedMps, from }) {
   const [court, ball, shot] = [COURTS[sport], BALLS[sport], shotOf(sport, stroke)];
   const crossCourtShare = shot.action === 'dink' ? 0.05 : 0.3;
   const target = { x: -Math.sign(from.x) * crossCourtShare * court.halfWidth, z: -shot.landsM };
@@ -70,7 +70,7 @@ export function flightOf({ sport, stroke, ballSpeedMs, from }) {
   const toBounce = solveShot({
     from,
     target,
-    speedMps: clamp(ballSpeedMs, ...shot.speedsMps),
+    speedMps: clamp(ballSpeedMps, ...shot.speedsMps),
     court,
     fly,
   });

@@ -1,5 +1,5 @@
 import { clamp, range } from '../math';
-import { FRAME_MS } from './resample';
+import { FRAME_MS } from '../motion/trace';
 
 // A replay's frames as a blob. docs/stored-data.md has the layout.
 const FORMAT = 1;

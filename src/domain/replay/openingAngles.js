@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { SWEET_SPOT_M } from './courts';
+import { SPORTS } from '../sports';
 import { pointOnRacket } from './replayModel';
 
 // In order of preference: over the shoulder with the net in view, from beside, and from high up.
@@ -19,7 +19,7 @@ export const onHittingSide = (angles, { side }) => ({ ...angles, azimuth: angles
 
 /** Where a replay opens: the first place from which the swing's arc is not seen edge on. */
 export function openingAnglesOf(model) {
-  const arc = model.swingPoses.map((pose) => pointOnRacket(pose, SWEET_SPOT_M[model.sport]));
+  const arc = model.swingPoses.map((pose) => pointOnRacket(pose, SPORTS[model.sport].sweetSpotM));
   const arcNormal = new Vector3();
   arc.forEach((point, index) =>
     arcNormal.add(

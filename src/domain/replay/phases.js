@@ -1,5 +1,5 @@
+import { FRAME_MS } from '../motion/trace';
 import { END_RAD_S } from '../swing/bursts';
-import { FRAME_MS } from './resample';
 
 // A racket turns about this far in each part of a stroke.
 const BACKSWING_RAD = 2;

@@ -1,12 +1,13 @@
 import { MathUtils, Quaternion } from 'three';
-import { clamp, lengthOf } from '../math';
+import { clamp } from '../math';
+import { FRAME_MS } from '../motion/trace';
+import { lengthOf } from '../motion/vector';
+import { SPORTS } from '../sports';
 import { createArmModel } from './armModel';
-import { SWEET_SPOT_M } from './courts';
 import { flightOf } from './flight';
 import { decodeFrames } from './frames';
 import { faceOf, shaftOf } from './orientation';
 import { phasesOf } from './phases';
-import { FRAME_MS } from './resample';
 
 /** The point `alongM` from the hand toward the racket's tip. */
 export const pointOnRacket = (pose, alongM) =>
@@ -35,7 +36,7 @@ export function replayModelOf(replay, blob) {
   }));
 
   const contact = poses[peakIndex];
-  const contactPoint = pointOnRacket(contact, SWEET_SPOT_M[sport]);
+  const contactPoint = pointOnRacket(contact, SPORTS[sport].sweetSpotM);
   // Either side of the racket can hit. The one toward the net does.
   const face = faceOf(contact.orientation);
   if (face.z > 0) face.negate();

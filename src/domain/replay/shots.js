@@ -79,8 +79,24 @@ const SHOTS = {
       topspin: -0.06,
     },
     dink: DROP_SHOT,
+    overhead: {
+      action: 'overhead',
+      contact: [0.2, 2.35, 0.3],
+      fromNetM: 4.5,
+      landsM: 7.4,
+      speedsMps: [14, 28],
+      topspin: 0,
+    },
   },
   pickleball: {
+    overhead: {
+      action: 'overhead',
+      contact: [0.2, 2.3, 0.3],
+      fromNetM: 3,
+      landsM: 4.5,
+      speedsMps: [12, 24],
+      topspin: 0,
+    },
     forehand: PICKLEBALL_DRIVE,
     backhand: { ...PICKLEBALL_DRIVE, contact: [0.5, 0.65, 0.5] },
     serve: {

@@ -1,68 +1,52 @@
-import { lengthOf } from '../math';
+import { lengthOf } from '../motion/vector';
 import { isSaturated } from './speed';
 
-const START_RAD_S = 4;
-const DINK_START_RAD_S = 2.5;
 export const END_RAD_S = 2;
 
-// Nothing in a burst's first moments is measured, so a knock leaves no sound, swing or record.
+// Nothing in the first moments of a turn is measured, so a knock leaves no sound, swing or record.
 const KNOCK_MS = 50;
 
-// A flowing rally may never fall to END_RAD_S, so a valley also ends a burst. It has to last,
-// because the wrist's lag cuts a brief notch into a stroke. A whip seldom speeds up again, so a
-// shallow valley is enough after one.
-const VALLEY_MS = 60;
-const VALLEY_SHARE = 0.5;
-export const CLEARLY_FAST_RAD_S = 14;
-const FAST_VALLEY_SHARE = 0.8;
-const RISE_FROM_VALLEY = 1.25;
+/** A burst ends this long after its peak. Any hump in that time is part of it. */
+export const FOLLOW_THROUGH_MS = 400;
 
 /**
- * Cuts a stream of gyroscope samples into bursts of motion. A stroke is one burst, and so are its
- * backswing and its recovery. `onMeasure` follows an open burst sample by sample.
+ * Cuts the gyroscope's readings into bursts of turning. A stroke is one burst, and so are its
+ * backswing and its recovery. `onMeasure` follows an open burst reading by reading.
  */
 export function createBurstFinder({ rangeRadS, onMeasure, onEnd }) {
   let burst = null;
-  let lastHighMs = 0;
-  let valleyAngVel = 0;
+  let turningSinceMs = null;
+  let lastAngVel = 0;
 
-  function measure(sample, angVel) {
-    // A clipped sample reads too low, so it outranks the whole ones before it as the peak.
-    const startsClipping = !burst.saturated && isSaturated(sample, rangeRadS);
-    if (startsClipping || angVel > burst.peakAngVel) burst.peak = sample;
+  function measure(turn, angVel, floors) {
+    burst ??= { floors, peakMs: turn.tMs, peakAngVel: 0, saturated: false, soundMs: null };
+    // A clipped reading is too low, so it outranks the whole ones before it as the peak.
+    const startsClipping = !burst.saturated && isSaturated(turn, rangeRadS);
+    if (startsClipping || angVel > burst.peakAngVel) burst.peakMs = turn.tMs;
     burst.peakAngVel = Math.max(burst.peakAngVel, angVel);
     burst.saturated ||= startsClipping;
-    onMeasure(burst, angVel);
-  }
-
-  function isInValley(angVel) {
-    const share = burst.peakAngVel >= CLEARLY_FAST_RAD_S ? FAST_VALLEY_SHARE : VALLEY_SHARE;
-    return angVel < share * burst.peakAngVel;
+    onMeasure(burst, turn);
   }
 
   function end() {
     const ended = burst;
     burst = null;
-    valleyAngVel = Infinity;
-    if (ended?.peak) onEnd(ended);
+    if (ended) onEnd(ended);
   }
 
-  function push(sample, stroke) {
-    const angVel = lengthOf(sample);
-    const isMoving = angVel > (stroke === 'dink' ? DINK_START_RAD_S : START_RAD_S);
+  function push(turn, floors) {
+    if (burst && turn.tMs - burst.peakMs >= FOLLOW_THROUGH_MS) end();
 
-    if (burst) {
-      if (isMoving && sample.tMs - burst.startMs >= KNOCK_MS) measure(sample, angVel);
-      if (!isInValley(angVel)) lastHighMs = sample.tMs;
-      if (angVel >= END_RAD_S && sample.tMs - lastHighMs < VALLEY_MS) return;
-      end();
-    }
+    const angVel = lengthOf(turn);
+    const isFast = angVel > floors.angVel;
+    if (isFast) turningSinceMs ??= turn.tMs;
+    else if (angVel < END_RAD_S) turningSinceMs = null;
 
-    valleyAngVel = Math.min(valleyAngVel, angVel);
-    if (isMoving && angVel > RISE_FROM_VALLEY * valleyAngVel) {
-      burst = { startMs: sample.tMs, peak: null, peakAngVel: 0, saturated: false, soundMs: null };
-    }
+    // A flowing rally may never slow down, so it is speeding up that opens the next burst.
+    const isTurning = isFast && turn.tMs - turningSinceMs >= KNOCK_MS;
+    if (isTurning && (burst || angVel > lastAngVel)) measure(turn, angVel, floors);
+    lastAngVel = isTurning ? angVel : 0;
   }
 
-  return { push, end, openBurst: () => burst };
+  return { push, end };
 }

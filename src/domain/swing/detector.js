@@ -1,30 +1,36 @@
+import { lengthOf } from '../motion/vector';
+import { AUTO } from '../sports';
 import { createBurstFinder } from './bursts';
-import { ballSpeedOf, headSpeedOf, hitAngVelOf, strengthOf } from './speed';
-import { createStrokeJudge } from './strokes';
+import { measuresOf } from './measures';
+import { hitAngVelOf, isSaturated, strengthOf } from './speed';
+import { createStrokeJudge } from './strokeJudge';
+import { floorsFor } from './strokeRules';
 
-// Samples further apart than this are not one motion: the sensor was off in between.
-const SENSOR_GAP_MS = 500;
+// A phone that turns fast in a hand slower than this is being twirled. A wrist flick is faster.
+const TWIRL_HAND_MPS = 1.7;
+
+const TRAVEL_MS = { beforePeak: 150, afterPeak: 200 };
 
 /**
- * Turns gyroscope samples, `{ tMs, x, y, z }` in rad/s, into hits and swings.
- * `onHit` comes while the racket is still speeding up, and `onSwing` once the stroke is certain.
- * All times are on the samples' clock. docs/swing-detection.md explains the rules.
+ * Turns the gyroscope's readings into hits and strokes, and asks `tracker` where the hand went.
+ * `onHit` comes while the racket is still speeding up, and `onStroke` after the follow-through.
+ * All times are on the sensors' clock. docs/swing-detection.md explains the rules.
  */
-export function createSwingDetector({ settings, rangeRadS, hasHits = true, onHit, onSwing }) {
-  const { sport, dynamicHit } = settings;
+export function createSwingDetector({ tracker, settings, rangeRadS, hasHits, onHit, onStroke }) {
+  const { sport, hand, dynamicHit } = settings;
   const hitAngVel = hitAngVelOf(settings);
   const strokes = createStrokeJudge(report);
   const bursts = createBurstFinder({ rangeRadS, onMeasure, onEnd });
-  let stroke = 'forehand';
+  let floors = floorsFor(AUTO);
+  let isHit = false;
   let nowMs = 0;
 
-  const isDueToSound = (burst) =>
-    hasHits &&
-    burst.soundMs === null &&
-    (burst.peakAngVel >= hitAngVel || burst.saturated) &&
-    !strokes.isAlreadyCounted(burst);
+  const isAtHitSpeed = (turn) =>
+    (lengthOf(turn) >= hitAngVel || isSaturated(turn, rangeRadS)) &&
+    tracker.handSpeedMps() >= TWIRL_HAND_MPS;
 
-  function sound(burst) {
+  function soundOnce(burst) {
+    if (!hasHits || burst.soundMs !== null) return;
     burst.soundMs = nowMs;
     onHit({
       tMs: nowMs,
@@ -32,47 +38,49 @@ export function createSwingDetector({ settings, rangeRadS, hasHits = true, onHit
     });
   }
 
-  function onMeasure(burst, angVel) {
-    const waitsForPeak = dynamicHit && angVel >= burst.peakAngVel;
-    if (isDueToSound(burst) && !waitsForPeak) sound(burst);
+  function onMeasure(burst, turn) {
+    const isRising = lengthOf(turn) >= burst.peakAngVel || turn.tMs === burst.peakMs;
+    isHit ||= isAtHitSpeed(turn);
+    if (isHit && !(dynamicHit && isRising)) soundOnce(burst);
   }
 
   function onEnd(burst) {
-    if (isDueToSound(burst)) sound(burst);
-    strokes.judge(burst, stroke);
+    if (isHit) soundOnce(burst);
+    isHit = false;
+    if (burst.soundMs === null && tracker.isFallingAt(nowMs)) return;
+
+    const { peakMs } = burst;
+    const travel = tracker.travelBetween(
+      peakMs - TRAVEL_MS.beforePeak,
+      peakMs + TRAVEL_MS.afterPeak,
+    );
+    strokes.judge({ ...burst, travel });
   }
 
-  function report({ peak, peakAngVel, saturated, soundMs }) {
-    const headSpeedMs = headSpeedOf(peakAngVel, sport);
-    onSwing({
-      peakMs: peak.tMs,
-      countedMs: nowMs,
-      soundMs,
-      peakAngVel,
-      headSpeedMs,
-      ballSpeedMs: ballSpeedOf(headSpeedMs, sport),
-      saturated,
-      hit: soundMs !== null,
-    });
+  function report(burst) {
+    const { peakMs } = burst;
+    const clip = tracker.startClip(peakMs);
+    const measures = measuresOf(clip, { peakMs, rangeRadS, sport, hand });
+    onStroke({ burst, clip, measures, countedMs: nowMs });
   }
 
   return {
-    push(sample) {
-      if (sample.tMs - nowMs > SENSOR_GAP_MS) bursts.end();
-      nowMs = sample.tMs;
-      bursts.push(sample, stroke);
-      strokes.advanceTo(nowMs, bursts.openBurst(), stroke);
+    push(turn) {
+      nowMs = turn.tMs;
+      if (tracker.isFallingAt(nowMs)) bursts.end();
+      else bursts.push(turn, floors);
+      strokes.advanceTo(nowMs);
     },
 
-    /** The stroke that the player is practising. Volleys and dinks have rules of their own. */
-    expect(nextStroke) {
-      stroke = nextStroke;
+    /** What the player is practising, as a dink is gentler than any other stroke. */
+    expect(pick) {
+      floors = floorsFor(pick);
     },
 
-    /** Decides on whatever is still open or waiting, as no more samples will come for now. */
+    /** Decides on whatever is still open or in doubt, with the samples in hand. */
     settle() {
       bursts.end();
-      strokes.settle(stroke);
+      strokes.settle();
     },
   };
 }

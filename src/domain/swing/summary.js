@@ -1,24 +1,20 @@
-import { sum } from '../math';
+import { greatest, mean } from 'd3-array';
+import { isTouchStroke } from '../sports';
 
-/** A Rally has no threshold, and so no hits. */
-export const hasHits = (sessionKind) => sessionKind !== 'rally';
+export const fastestOf = (swings) => greatest(swings, (swing) => swing.headSpeedMps) ?? null;
 
-export const fasterOf = (best, swing) =>
-  best && best.headSpeedMs >= swing.headSpeedMs ? best : swing;
+export const averageOf = (swings) => ({
+  headSpeedMps: mean(swings, (swing) => swing.headSpeedMps),
+  ballSpeedMps: mean(swings, (swing) => swing.ballSpeedMps),
+  // One clipped swing makes the mean a lower bound too.
+  saturated: swings.some((swing) => swing.saturated),
+});
 
-/** The figures for a session with at least one swing. */
-export function summarise(swings) {
-  const meanOf = (field) => sum(swings.map((swing) => swing[field])) / swings.length;
+/** Whether speed was the point of a swing. */
+export const isScored = ({ stroke }) => !isTouchStroke(stroke);
 
-  return {
-    count: swings.length,
-    hitRate: swings.filter((swing) => swing.hit).length / swings.length,
-    best: swings.reduce(fasterOf),
-    average: {
-      headSpeedMs: meanOf('headSpeedMs'),
-      ballSpeedMs: meanOf('ballSpeedMs'),
-      // One clipped swing makes the mean a lower bound too.
-      saturated: swings.some((swing) => swing.saturated),
-    },
-  };
+/** How many swings were `tries` at hit speed, and how many of those were `hits`. */
+export function hitScoreOf(swings) {
+  const tries = swings.filter(isScored);
+  return { tries: tries.length, hits: tries.filter((swing) => swing.hit).length };
 }

@@ -4,14 +4,14 @@ import { GuideSheet } from '../../components/Guide/GuideSheet';
 import { DemoCounters } from '../../components/Home/DemoCounters';
 import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
 import { WeekPanel } from '../../components/Home/WeekPanel';
-import { NoGyroscope } from '../../components/NoGyroscope';
+import { MissingSensor } from '../../components/MissingSensor';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
 import { Tag } from '../../components/Tag';
 import { TabTitle } from '../../components/TopBar';
-import { SESSION_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
-import { useHasGyroscope } from '../../hooks/queries/useHasGyroscope';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
+import { useMissingSensor } from '../../hooks/queries/useMissingSensor';
 import { useAccess, useIsAwaitingRenewal } from '../../hooks/useAccess';
 import { useFirstGuide } from '../../hooks/useFirstGuide';
 import { useGate } from '../../hooks/useGate';
@@ -22,12 +22,12 @@ export function HomeScreen({ navigation }) {
   const { settings, change } = useSettings();
   const access = useAccess();
   const isAwaitingRenewal = useIsAwaitingRenewal();
-  const lacksGyroscope = useHasGyroscope() === false;
+  const missingSensor = useMissingSensor();
   const gate = useGate();
   const { afterGuide, guideProps } = useFirstGuide();
 
   const modeProps = (feature, route, params) => ({
-    disabled: lacksGyroscope,
+    disabled: Boolean(missingSensor),
     isLocked: !access[feature] && !isAwaitingRenewal,
     onPress: () => gate(feature, () => afterGuide(() => start(route, params))),
   });
@@ -44,25 +44,25 @@ export function HomeScreen({ navigation }) {
         {!access.isPro && !isAwaitingRenewal && <DemoCounters />}
       </TabTitle>
       <ScreenBody>
-        {lacksGyroscope && <NoGyroscope />}
+        {missingSensor && <MissingSensor sensor={missingSensor} />}
         <SportPicker value={settings.sport} onChange={(sport) => change({ sport })} />
         <GoalPanel />
         <MainModeCard
           sport={settings.sport}
-          title={SESSION_LABELS.free}
+          title={SESSION_KINDS.free.label}
           detail="Whip it and hear the hit"
           {...modeProps('freeHitting', ROUTES.hitting, { kind: 'free' })}
         />
         <View style={styles.modes}>
           <ModeCard
             icon="swap-horizontal"
-            title={SESSION_LABELS.rally}
+            title={SESSION_KINDS.rally.label}
             detail="Silent and unlimited"
             {...modeProps('rally', ROUTES.hitting, { kind: 'rally' })}
           />
           <ModeCard
             icon="rotate-orbit"
-            title={SESSION_LABELS.analysis}
+            title={SESSION_KINDS.analysis.label}
             detail="See one stroke in 3D"
             {...modeProps('capture', ROUTES.capture)}
           />

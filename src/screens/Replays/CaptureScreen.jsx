@@ -1,68 +1,58 @@
 import { useEffect } from 'react';
-import { Placeholder } from '../../components/Placeholder';
 import { CapturePrompt } from '../../components/Replays/CapturePrompt';
 import { CaptureSetup } from '../../components/Replays/CaptureSetup';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Countdown } from '../../components/Session/Countdown';
-import { SensorWarning } from '../../components/Session/SensorWarning';
 import { SessionControls } from '../../components/Session/SessionControls';
 import { SessionHeading } from '../../components/Session/SessionHeading';
 import { TopBar } from '../../components/TopBar';
-import { SESSION_LABELS, STROKE_LABELS } from '../../constants/labels.constants';
+import { STROKE_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
+import { PHASES } from '../../constants/session.constants';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
+import { AUTO } from '../../domain/sports';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useSession } from '../../hooks/useSession';
-import { createCaptureSession } from '../../session/captureSession';
-
-const SETUP_PHASES = ['loading', 'picking', 'noStroke', 'neverStill'];
-const SWINGING_PHASES = ['countdown', 'steadying', 'ready', 'following', 'saving'];
+import { isCountingDown, isRunning } from '../../reducers/run.reducer';
+import { captureMode } from '../../session/modes/captureMode';
 
 export function CaptureScreen({ navigation }) {
-  const { session, live } = useSession(createCaptureSession);
-  const { phase } = live;
-  useBackGuard(session, SWINGING_PHASES.includes(phase) ? session.cancel : null);
+  const { session, live } = useSession(captureMode);
+  const { run, savedReplayId } = live;
+
+  useBackGuard(session, isRunning(run) ? session.stop : null);
 
   useEffect(() => {
     // The replay that spends the demo keeps its numbers until it is closed.
-    if (phase === 'saved') {
-      navigation.replace(ROUTES.viewer, { id: session.replayId, keepsSpeeds: session.showsSpeeds });
+    if (savedReplayId) {
+      navigation.replace(ROUTES.viewer, { id: savedReplayId, keepsSpeeds: session.showsSpeeds });
     }
-  }, [navigation, phase, session]);
+  }, [navigation, savedReplayId, session]);
 
-  if (SETUP_PHASES.includes(phase)) return <CaptureSetup session={session} live={live} />;
-
-  if (phase === 'unsaved') {
+  if (run.phase === PHASES.finished) {
     return (
       <Screen>
-        <TopBar title={SESSION_LABELS.analysis} />
-        <Placeholder
-          icon="database-alert"
-          title="Your replay isn’t saved yet"
-          message="Free some storage and come back. It is saved as soon as there is room."
-        />
+        <TopBar title={SESSION_KINDS.analysis.label} />
+        <CapturePrompt run={run} />
       </Screen>
     );
   }
+  if (!isRunning(run)) return <CaptureSetup session={session} run={run} />;
 
   return (
     <Screen>
       <SessionHeading
         sport={session.settings.sport}
-        title={SESSION_LABELS.analysis}
-        detail={STROKE_LABELS[live.stroke]}
+        title={SESSION_KINDS.analysis.label}
+        detail={run.pick === AUTO ? 'Any stroke' : STROKE_LABELS[run.pick]}
       />
       <ScreenBody>
-        <SensorWarning health={live.sensorHealth} />
-        {phase === 'countdown' ? (
-          <Countdown secondsLeft={live.secondsLeft} />
-        ) : (
-          <CapturePrompt phase={phase} />
-        )}
+        {isCountingDown(run) ? <Countdown run={run} /> : <CapturePrompt run={run} />}
       </ScreenBody>
       <ScreenFooter>
         <SessionControls
           session={session}
-          controls={[{ icon: 'close', label: 'Cancel', action: session.cancel }]}
+          controls={[{ icon: 'close', label: 'Cancel', action: session.stop }]}
         />
       </ScreenFooter>
     </Screen>

@@ -1,31 +1,36 @@
-import { Choices } from '../../components/Choices';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Countdown } from '../../components/Session/Countdown';
+import { HaltReason } from '../../components/Session/HaltReason';
 import { HittingReadout } from '../../components/Session/HittingReadout';
-import { SensorWarning } from '../../components/Session/SensorWarning';
 import { SessionControls } from '../../components/Session/SessionControls';
 import { SessionHeading } from '../../components/Session/SessionHeading';
 import { SessionSummary } from '../../components/Session/SessionSummary';
-import { LEVEL_LABELS, SESSION_LABELS, STROKE_LABELS } from '../../constants/labels.constants';
+import { StrokePicker } from '../../components/Session/StrokePicker';
+import { LEVEL_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
+import { PHASES } from '../../constants/session.constants';
+import { SESSION_KINDS } from '../../domain/sessionKinds';
 import { countOf } from '../../helpers/format.helper';
 import { useAccess, useAllowance } from '../../hooks/useAccess';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
 import { useTouchGuard } from '../../hooks/useTouchGuard';
-import { createHittingSession } from '../../session/hittingSession';
+import { isCountingDown } from '../../reducers/run.reducer';
+import { hittingMode } from '../../session/modes/hittingMode';
 
 export function HittingScreen({ route, navigation }) {
   const { kind } = route.params;
-  const { session, live } = useSession((core) => createHittingSession(core, kind));
+  const { session, live } = useSession((settings) => hittingMode(kind, settings));
+  const { run } = live;
+  const { label: title } = SESSION_KINDS[kind];
   const { sport, level } = session.settings;
   const { isPro } = useAccess();
   const { swingsLeft } = useAllowance();
   const guard = useTouchGuard(session);
   const leave = useLeave();
-  const onBackFrom = { summary: leave, spent: offerPro };
-  useBackGuard(session, onBackFrom[live.phase] ?? session.stop);
+  const onBackFrom = { [PHASES.stopped]: leave, [PHASES.finished]: offerPro };
+  useBackGuard(session, onBackFrom[run.phase] ?? session.stop);
 
   function offerPro() {
     if (isPro) return leave();
@@ -36,14 +41,14 @@ export function HittingScreen({ route, navigation }) {
     });
   }
 
-  const summary = { session, kind, title: SESSION_LABELS[kind] };
-  if (live.phase === 'summary') {
-    return <SessionSummary {...summary} onKeepGoing={session.resume} onDone={leave} />;
+  if (run.phase === PHASES.stopped) {
+    return <SessionSummary session={session} title={title} onDone={leave} />;
   }
-  if (live.phase === 'spent') {
+  if (run.phase === PHASES.finished) {
     return (
       <SessionSummary
-        {...summary}
+        session={session}
+        title={title}
         message="That was your last demo swing. Rally stays free."
         onDone={offerPro}
       />
@@ -54,33 +59,27 @@ export function HittingScreen({ route, navigation }) {
     ? `${LEVEL_LABELS[level]} level`
     : `${countOf(swingsLeft, 'demo swing')} left`;
   const pauseOrResume =
-    live.phase === 'paused'
-      ? { icon: 'play', label: 'Resume', action: session.resume, isMain: true }
+    run.phase === PHASES.paused
+      ? { icon: 'play', label: 'Resume', action: session.start, isMain: true }
       : { icon: 'pause', label: 'Pause', action: session.pause };
 
   return (
     <Screen>
       <SessionHeading
         sport={sport}
-        title={SESSION_LABELS[kind]}
+        title={title}
         detail={kind === 'rally' ? 'Every swing counts' : freeDetail}
       />
       <ScreenBody>
-        <SensorWarning health={live.sensorHealth} />
-        {live.phase === 'loading' || live.phase === 'countdown' ? (
-          <Countdown secondsLeft={live.secondsLeft} />
+        <HaltReason run={run} />
+        {isCountingDown(run) ? (
+          <Countdown run={run} />
         ) : (
-          <HittingReadout live={live} kind={kind} showsSpeeds={session.showsSpeeds} />
+          <HittingReadout session={session} live={live} />
         )}
       </ScreenBody>
       <ScreenFooter>
-        <Choices
-          label="Stroke"
-          labels={STROKE_LABELS}
-          value={live.stroke}
-          onChange={session.pickStroke}
-          guard={guard}
-        />
+        <StrokePicker session={session} run={run} guard={guard} />
         <SessionControls
           session={session}
           controls={[pauseOrResume, { icon: 'stop', label: 'Stop', action: session.stop }]}

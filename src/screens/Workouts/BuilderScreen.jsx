@@ -94,7 +94,7 @@ export function BuilderScreen({ route, navigation }) {
       </KeyboardAvoidingView>
       {openBlock && (
         <Sheet holdsTyping title="Block" onDismiss={() => setOpenBlock(null)}>
-          <BlockForm block={openBlock} onSubmit={submitBlock} />
+          <BlockForm sport={sport} block={openBlock} onSubmit={submitBlock} />
         </Sheet>
       )}
       <LeaveGuard hasUnsavedChanges={hasUnsavedChanges} />

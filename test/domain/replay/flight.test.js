@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 import { MathUtils, Vector3 } from 'three';
 import { createArmModel } from '../../../src/domain/replay/armModel';
 import { flyToFloor, launch } from '../../../src/domain/replay/ballPhysics';
-import { BALLS, COURTS, netHeightAt, SWEET_SPOT_M } from '../../../src/domain/replay/courts';
+import { BALLS, COURTS, netHeightAt } from '../../../src/domain/replay/courts';
 import { flightOf } from '../../../src/domain/replay/flight';
-import { HANDS, SPORT_IDS, STROKES } from '../../../src/domain/sports';
+import { HANDS, SPORT_IDS, SPORTS, STROKES, strokesIn } from '../../../src/domain/sports';
 
 const direction = fc
   .tuple(fc.integer({ min: 0, max: 180 }), fc.integer({ min: 0, max: 359 }))
@@ -17,11 +17,11 @@ function forAnyFlight(sport, stroke, check) {
       fc.constantFrom(...HANDS),
       fc.integer({ min: 1, max: 70 }),
       direction,
-      (hand, ballSpeedMs, shaft) => {
+      (hand, ballSpeedMps, shaft) => {
         const from = createArmModel({ sport, stroke, hand }, shaft)
           .poseAt(2)
-          .hand.addScaledVector(shaft, SWEET_SPOT_M[sport]);
-        check(flightOf({ sport, stroke, ballSpeedMs, from }), from);
+          .hand.addScaledVector(shaft, SPORTS[sport].sweetSpotM);
+        check(flightOf({ sport, stroke, ballSpeedMps, from }), from);
       },
     ),
     { numRuns: 40 },
@@ -31,7 +31,7 @@ function forAnyFlight(sport, stroke, check) {
 describe.each(SPORT_IDS)('in %s', (sport) => {
   const court = COURTS[sport];
 
-  test.each(STROKES)('every %s clears the net and lands in', (stroke) => {
+  test.each(strokesIn(sport))('every %s clears the net and lands in', (stroke) => {
     forAnyFlight(sport, stroke, ({ steps, landing }) => {
       const atNet = steps.find(({ z }) => z <= 0);
       expect(atNet.y).toBeGreaterThan(netHeightAt(court, atNet.x) + BALLS[sport].radiusM);

@@ -1,8 +1,8 @@
-import { holdStill, inSequence, samplesOf } from '../../../dev/motion/motion';
-import { flick } from '../../../dev/motion/strokes';
+import { holdStill, inSequence, onArm, samplesOf } from '../../../dev/motion/motion';
+import { flick } from '../../../dev/motion/moves';
 import { windowAround } from '../../../src/domain/replay/window';
 
-const windUp = (durationMs) => ({ durationMs, at: () => ({ x: 0, y: 1.5, z: 0 }) });
+const windUp = (durationMs) => onArm({ durationMs, turnAt: () => ({ x: 0, y: 1.5, z: 0 }) });
 
 test('the window starts with the stroke’s motion, not with an earlier fidget', () => {
   const samples = samplesOf(inSequence(windUp(300), holdStill(1700), windUp(500), flick(20, 400)));

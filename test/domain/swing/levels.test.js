@@ -1,13 +1,13 @@
 import { suggestLevel } from '../../../src/domain/swing/levels';
 
 test.each([
-  ['starter', 10, 1, 'club'],
-  ['starter', 10, 0.9, null],
-  ['starter', 9, 1, null],
-  ['club', 10, 0.1, 'starter'],
-  ['club', 10, 0.2, null],
-  ['starter', 10, 0, null],
-  ['tour', 10, 1, null],
-])('at %s, %i swings with a hit rate of %d suggest %s', (level, count, hitRate, suggested) => {
-  expect(suggestLevel(level, { count, hitRate })).toBe(suggested);
+  ['starter', 10, 10, 'club'],
+  ['starter', 9, 10, null],
+  ['starter', 9, 9, null],
+  ['club', 1, 10, 'starter'],
+  ['club', 2, 10, null],
+  ['starter', 0, 10, null],
+  ['tour', 10, 10, null],
+])('at %s, %i hits in %i tries suggest %s', (level, hits, tries, suggested) => {
+  expect(suggestLevel(level, { hits, tries })).toBe(suggested);
 });

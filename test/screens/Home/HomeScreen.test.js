@@ -10,14 +10,19 @@ test('the chosen sport is still chosen after a restart', async () => {
   expect(screen.getByRole('radio', { name: 'Pickleball' })).toBeChecked();
 });
 
-test('a phone with no gyroscope says so, and its sessions are disabled', async () => {
-  const phone = await setUpPhone();
-  phone.sensors.configure({ isPresent: false });
-  await openApp(phone);
+test.each(['gyroscope', 'accelerometer'])(
+  'a phone with no %s says so, and its sessions are disabled',
+  async (sensor) => {
+    const phone = await setUpPhone();
+    phone.sensors.configure({ missing: sensor });
+    await openApp(phone);
 
-  expect(find('This device has no gyroscope')).toBeVisible();
-  for (const mode of ['Free Hitting', 'Rally', 'Shot Analysis']) expect(find(mode)).toBeDisabled();
-});
+    expect(find(`This device has no ${sensor}`)).toBeVisible();
+    for (const mode of ['Free Hitting', 'Rally', 'Shot Analysis']) {
+      expect(find(mode)).toBeDisabled();
+    }
+  },
+);
 
 test('the level picked in the first guide applies to the session that follows', async () => {
   const phone = await launchApp({ saved: {} });

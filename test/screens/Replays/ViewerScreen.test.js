@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
-import { flick } from '../../../dev/motion/strokes';
+import { flick } from '../../../dev/motion/moves';
 import { launchApp, NO_DEMO, wait } from '../../support/app';
 import { find, openTab, recordReplay, storedCount, tap, type } from '../../support/player';
 import { expectWarnings } from '../../support/warnings';

@@ -8,7 +8,7 @@ import {
   Vector3,
 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
-import { SWEET_SPOT_M } from '../../../domain/replay/courts';
+import { SPORTS } from '../../../domain/sports';
 import { colors } from '../../../theme/colors';
 import { BOTH_SIDES, evenSteps, groupOf, linesOf, meshOf, rodBetween, solid } from './parts';
 
@@ -19,7 +19,12 @@ const TENNIS_HEAD = { halfWidth: 0.125, halfLength: 0.165 };
 
 const HEAD_SHAPES = {
   tennis: () =>
-    new Shape().absellipse(0, SWEET_SPOT_M.tennis, TENNIS_HEAD.halfWidth, TENNIS_HEAD.halfLength),
+    new Shape().absellipse(
+      0,
+      SPORTS.tennis.sweetSpotM,
+      TENNIS_HEAD.halfWidth,
+      TENNIS_HEAD.halfLength,
+    ),
   padel: () =>
     new Shape()
       .moveTo(-0.018, 0.09)
@@ -51,7 +56,7 @@ function rimGeometryOf(sport, radius) {
 export const outlineGeometryOf = (sport) =>
   mergeGeometries([
     rimGeometryOf(sport, 0.004),
-    rodBetween([0, 0, 0], [0, SWEET_SPOT_M[sport] - 0.16, 0], 0.004),
+    rodBetween([0, 0, 0], [0, SPORTS[sport].sweetSpotM - 0.16, 0], 0.004),
   ]);
 
 const gripUpTo = (topM) =>
@@ -66,7 +71,11 @@ const slabOf = (shape, depth) =>
 
 function tennisStrings() {
   const { halfWidth, halfLength } = TENNIS_HEAD;
-  const at = (across, along) => [across * halfWidth, SWEET_SPOT_M.tennis + along * halfLength, 0];
+  const at = (across, along) => [
+    across * halfWidth,
+    SPORTS.tennis.sweetSpotM + along * halfLength,
+    0,
+  ];
 
   return evenSteps(-0.85, 0.85, 0.17).flatMap((offset) => {
     const reach = Math.sqrt(1 - offset ** 2);
@@ -82,7 +91,7 @@ function perforated(shape) {
   shape.holes = offsets
     .flatMap((x) => offsets.map((y) => [x, y]))
     .filter(([x, y]) => Math.hypot(x, y) < 0.095)
-    .map(([x, y]) => new Shape().absarc(x, SWEET_SPOT_M.padel + y, 0.0065, 0, 2 * Math.PI));
+    .map(([x, y]) => new Shape().absarc(x, SPORTS.padel.sweetSpotM + y, 0.0065, 0, 2 * Math.PI));
   return shape;
 }
 

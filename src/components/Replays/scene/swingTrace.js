@@ -14,9 +14,9 @@ import {
   Vector3,
 } from 'three';
 import { range } from '../../../domain/math';
-import { SWEET_SPOT_M } from '../../../domain/replay/courts';
 import { UP } from '../../../domain/replay/orientation';
 import { pointOnRacket } from '../../../domain/replay/replayModel';
+import { SPORTS } from '../../../domain/sports';
 import { colors } from '../../../theme/colors';
 import { BOTH_SIDES, groupOf, meshOf, placeAtPose, rodBetween, seeThrough, solid } from './parts';
 import { faceGeometryOf, outlineGeometryOf } from './racket';
@@ -37,7 +37,7 @@ function colorOfSpeed(share) {
 function buildRibbon({ sport, swingPoses }) {
   const edgesOf = (pose) =>
     BOTH_SIDES.flatMap((side) =>
-      pointOnRacket(pose, SWEET_SPOT_M[sport] + side * RIBBON_HALF_WIDTH_M).toArray(),
+      pointOnRacket(pose, SPORTS[sport].sweetSpotM + side * RIBBON_HALF_WIDTH_M).toArray(),
     );
   const colorsOf = (pose) => BOTH_SIDES.flatMap(() => colorOfSpeed(pose.speedShare).toArray());
   const quadAt = (index) => [0, 1, 2, 1, 3, 2].map((corner) => 2 * index + corner);
@@ -79,7 +79,7 @@ function buildContactFace({ sport, contact, contactPoint, face }) {
 
 function buildPeakMarker({ sport, contact }) {
   const marker = new Mesh(new OctahedronGeometry(0.05), solid(colors.speedScale.at(-1)));
-  marker.position.copy(pointOnRacket(contact, SWEET_SPOT_M[sport] + 0.27));
+  marker.position.copy(pointOnRacket(contact, SPORTS[sport].sweetSpotM + 0.27));
   return marker;
 }
 

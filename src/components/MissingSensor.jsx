@@ -1,9 +1,9 @@
 import { Callout } from './Callout';
 
-export const NoGyroscope = () => (
+export const MissingSensor = ({ sensor }) => (
   <Callout
     isProblem
-    title="This device has no gyroscope"
+    title={`This device has no ${sensor}`}
     message="Thwock needs one to feel your swing, so sessions are switched off."
   />
 );
