@@ -1,14 +1,16 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { median, quantile } from 'd3-array';
 import { z } from 'zod';
 import { mirrored, turnedOver } from '../dev/motion/motion';
 import { AUTO, isTouchStroke } from '../src/domain/sports';
 import { bareRuleSwingsIn } from './recordings/bareRule';
 import { readRecording, readText, reportingMistakes, UsageError } from './recordings/commandLine';
+import { pathErrorCmOf } from './recordings/handPath';
 import { swingsIn } from './recordings/headlessSession';
 import { missesOf } from './recordings/limits';
-import { countScoresOf, namedRightOf } from './recordings/scoring';
+import { countScoresOf, matchedSwings, namedRightOf } from './recordings/scoring';
 import { printTable } from './table';
 
 // What Auto should call a file's strokes in tennis. It cannot tell the others.
@@ -48,6 +50,12 @@ async function playFile(folder, { file, stroke, modelLabelledPeaksMs: labelsMs }
 
 function scoresOf(files) {
   const resultsOf = (play) => files.map((file) => file[play]);
+  const pathErrorsCm = resultsOf('ours')
+    .filter(({ samples }) => samples.every((sample) => sample.trueHand))
+    .flatMap((result) =>
+      matchedSwings(result).map((swing) => pathErrorCmOf(result.samples, swing)),
+    );
+
   return {
     bare: countScoresOf(resultsOf('bare')),
     ours: {
@@ -55,6 +63,8 @@ function scoresOf(files) {
       'Named right, %': namedRightOf(resultsOf('ours')),
       'Named right when mirrored, %': namedRightOf(resultsOf('mirrored')),
       'Named right with the screen turned over, %': namedRightOf(resultsOf('turnedOver')),
+      'Path error, median cm': median(pathErrorsCm),
+      'Path error, 9 in 10 cm': quantile(pathErrorsCm, 0.9),
     },
   };
 }

@@ -4,17 +4,19 @@ import { AUTO, HANDS, picksIn, SPORT_IDS } from '../src/domain/sports';
 import { LEVELS } from '../src/domain/swing/levels';
 import { countOf, formatSpeed, strokeNameOf } from '../src/helpers/format.helper';
 import { readRecording, reportingMistakes, UsageError } from './recordings/commandLine';
+import { handPathOf } from './recordings/handPath';
 import { swingsIn } from './recordings/headlessSession';
 import { printTable } from './table';
 
 const USAGE =
-  'Usage: npm run swings -- [--json] [--sport tennis] [--stroke auto] [--hand right] [--level starter] [--range 34.9] FILE...';
+  'Usage: npm run swings -- [--json [--path]] [--sport tennis] [--stroke auto] [--hand right] [--level starter] [--range 34.9] FILE...';
 
 function readOptions() {
   const { values, positionals: files } = parseArgs({
     allowPositionals: true,
     options: {
       json: { type: 'boolean', default: false },
+      path: { type: 'boolean', default: false },
       sport: { type: 'string', default: 'tennis' },
       stroke: { type: 'string', default: AUTO },
       hand: { type: 'string', default: 'right' },
@@ -35,6 +37,7 @@ function readOptions() {
   if (!(rangeRadS > 0)) {
     throw new UsageError(`--range is "${values.range}", but must be in rad/s, such as 34.9`);
   }
+  if (values.path && !values.json) throw new UsageError('--path goes with --json');
   if (files.length === 0) throw new UsageError(USAGE);
 
   const settings = {
@@ -45,6 +48,7 @@ function readOptions() {
   return {
     files,
     asJson: values.json,
+    withPath: values.path,
     session: { settings, pick: oneOf('stroke', picksIn(settings.sport)), rangeRadS },
   };
 }
@@ -63,8 +67,13 @@ const jsonOf = (file, swing) => ({
   faceDeg: swing.faceDeg,
 });
 
-function printAsJson(file, swings) {
-  for (const swing of swings) console.log(JSON.stringify(jsonOf(file, swing)));
+function printAsJson(file, swings, pathOf) {
+  for (const swing of swings) {
+    const handPath = pathOf?.(swing).map(({ tMs, x, y, z }) =>
+      [tMs, x, y, z].map((part) => Number(part.toFixed(3))),
+    );
+    console.log(JSON.stringify({ ...jsonOf(file, swing), handPath }));
+  }
 }
 
 function printAsTable(file, swings) {
@@ -88,11 +97,16 @@ function printAsTable(file, swings) {
   );
 }
 
-reportingMistakes(async () => {
-  const { files, asJson, session } = readOptions();
-  const print = asJson ? printAsJson : printAsTable;
+async function printFile(file, { asJson, withPath, session }) {
+  const samples = readRecording(file);
+  const swings = await swingsIn(samples, session);
+  const pathOf = (swing) => handPathOf(samples, swing, { ...session, ...session.settings });
 
-  for (const file of files) {
-    await reportingMistakes(async () => print(file, await swingsIn(readRecording(file), session)));
-  }
+  if (asJson) printAsJson(file, swings, withPath ? pathOf : null);
+  else printAsTable(file, swings);
+}
+
+reportingMistakes(async () => {
+  const { files, ...options } = readOptions();
+  for (const file of files) await reportingMistakes(() => printFile(file, options));
 });

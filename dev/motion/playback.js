@@ -3,7 +3,7 @@ import { mixedSamples } from '../../src/domain/motion/samples';
 import { between, valueAt } from '../../src/domain/motion/series';
 import { traceOf } from '../../src/domain/motion/trace';
 import { CLIP_MS } from '../../src/domain/motion/tracker';
-import { mixed } from '../../src/domain/motion/vector';
+import { mixed, UP } from '../../src/domain/motion/vector';
 import { createHeldPhone, onArm } from './motion';
 
 export const hasOwnAcceleration = (recording) => 'acceleration' in recording[0];
@@ -26,7 +26,7 @@ function startUpOf(samples) {
     peakMs: tMs,
     rangeRadS: Infinity,
   });
-  return rotated({ x: 0, y: 1, z: 0 }, inverseOf(first.orientation));
+  return rotated(UP, inverseOf(first.orientation));
 }
 
 export function motionOfRecording(recording) {

@@ -15,6 +15,8 @@ const countsAndNames = ({ precision, recall, straySounds, names }) => ({
 const LIMITS = {
   'mocap-8players': {
     ...countsAndNames({ precision: 96.1, recall: 96.5, straySounds: 3.2, names: 98.3 }),
+    'Path error, median cm': { max: 4.7 },
+    'Path error, 9 in 10 cm': { max: 10.1 },
   },
   'phone-couchcourt': {
     ...countsAndNames({ precision: 97.7, recall: 99, straySounds: 1, names: 99 }),

@@ -8,6 +8,7 @@ export function Confirmation({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
+  isHarmless = false,
   onConfirm,
   onCancel,
 }) {
@@ -25,7 +26,11 @@ export function Confirmation({
           <ActionButton mode="text" onPress={onCancel}>
             {cancelLabel}
           </ActionButton>
-          <ActionButton mode="text" textColor={theme.colors.error} onPress={onConfirm}>
+          <ActionButton
+            mode="text"
+            textColor={isHarmless ? undefined : theme.colors.error}
+            onPress={onConfirm}
+          >
             {confirmLabel}
           </ActionButton>
         </Dialog.Actions>

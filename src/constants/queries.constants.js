@@ -11,7 +11,7 @@ export const KEYS = {
   sessionSwings: (number) => ['sessionSwings', number],
   replays: (filter) => ['replays', filter],
   replay: (id) => ['replay', id],
-  replayModel: (id) => ['replayModel', id],
+  replayModel: (id, stroke) => ['replayModel', id, stroke],
   workouts: (sport) => ['workouts', sport],
   ownSounds: ['ownSounds'],
   plans: ['plans'],

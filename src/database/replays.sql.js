@@ -1,47 +1,54 @@
-import { PAGE_SIZE, sql, withBooleans } from './sql';
+import { ANY_STROKE } from '../domain/progress/records';
+import { PAGE_SIZE, SPEED_COLUMNS, sql, when, withBooleans } from './sql';
 
-const toReplay = ({ headSpeedMs, ballSpeedMs, ...row }) => ({
-  ...withBooleans('starred', 'saturated')(row),
-  headSpeedMps: headSpeedMs,
-  ballSpeedMps: ballSpeedMs,
-});
+const REPLAYS = sql`
+  SELECT number, id, name, sport, stroke, hand, createdAt, starred, peakIndex, ${SPEED_COLUMNS},
+         hit, spin, pathDeg, faceDeg
+  FROM replays`;
+
+const selectReplays = async (db, clauses) =>
+  (await db.all(sql`${REPLAYS} ${clauses}`)).map(withBooleans('starred', 'saturated', 'hit'));
 
 export async function insertReplay(db, replay) {
   await db.run(sql`
-    INSERT INTO replays (id, name, sport, stroke, hand, createdAt,
-                         peakIndex, headSpeedMs, ballSpeedMs, saturated)
+    INSERT INTO replays (id, name, sport, stroke, hand, createdAt, peakIndex,
+                         headSpeedMs, ballSpeedMs, saturated, hit, spin, pathDeg, faceDeg)
     VALUES (${replay.id}, ${replay.name}, ${replay.sport}, ${replay.stroke}, ${replay.hand},
             ${replay.createdAt}, ${replay.peakIndex}, ${replay.headSpeedMps}, ${replay.ballSpeedMps},
-            ${replay.saturated})`);
+            ${replay.saturated}, ${replay.hit}, ${replay.spin}, ${replay.pathDeg}, ${replay.faceDeg})`);
   await db.run(sql`
     INSERT INTO replaySamples (replayId, samples) VALUES (${replay.id}, ${replay.blob})`);
 }
 
-export async function selectReplayPage(db, cursor, { starredOnly }) {
-  const rows = await db.all(
-    starredOnly
-      ? sql`SELECT * FROM replays WHERE starred = 1 AND number < ${cursor}
-            ORDER BY number DESC LIMIT ${PAGE_SIZE}`
-      : sql`SELECT * FROM replays WHERE number < ${cursor}
-            ORDER BY number DESC LIMIT ${PAGE_SIZE}`,
+export const selectReplayPage = (db, after, { starredOnly, stroke }) =>
+  selectReplays(
+    db,
+    sql`WHERE ${when(starredOnly, sql`starred = 1`)}
+          AND ${when(stroke !== ANY_STROKE, sql`stroke = ${stroke}`)} AND number < ${after.number}
+        ORDER BY number DESC LIMIT ${PAGE_SIZE}`,
   );
-  return rows.map(toReplay);
-}
 
-export async function selectReplay(db, id) {
-  const row = await db.first(sql`SELECT * FROM replays WHERE id = ${id}`);
-  return row && toReplay(row);
-}
+/** One sport's replays of one stroke, the starred ones first, less the one with `id`. */
+export const selectStrokeReplayPage = (db, after, { sport, stroke, id = null }) =>
+  selectReplays(
+    db,
+    sql`WHERE sport = ${sport} AND stroke = ${stroke} AND id IS NOT ${id}
+          AND (starred, number) < (${after.starred}, ${after.number})
+        ORDER BY starred DESC, number DESC LIMIT ${PAGE_SIZE}`,
+  );
+
+export const selectReplay = async (db, id) =>
+  (await selectReplays(db, sql`WHERE id = ${id}`))[0] ?? null;
 
 export async function selectReplaySamples(db, id) {
   const row = await db.first(sql`SELECT samples FROM replaySamples WHERE replayId = ${id}`);
   return row && row.samples;
 }
 
-export const renameReplay = (db, { id, name }) =>
-  db.run(sql`UPDATE replays SET name = ${name} WHERE id = ${id}`);
-
-export const starReplay = (db, { id, starred }) =>
-  db.run(sql`UPDATE replays SET starred = ${starred} WHERE id = ${id}`);
+/** Writes what a player can change. */
+export const updateReplay = (db, { id, name, starred, stroke, spin }) =>
+  db.run(sql`
+    UPDATE replays SET name = ${name}, starred = ${starred}, stroke = ${stroke}, spin = ${spin}
+    WHERE id = ${id}`);
 
 export const deleteReplay = (db, id) => db.run(sql`DELETE FROM replays WHERE id = ${id}`);

@@ -15,10 +15,10 @@ export async function markWorkoutFinished(db, { sessionId, date }) {
   await db.run(sql`UPDATE days SET workouts = workouts + ${changes} WHERE date = ${date}`);
 }
 
-export const selectSessionPage = (db, cursor) =>
+export const selectSessionPage = (db, after) =>
   db.all(sql`
     SELECT number, id, kind, sport, startedAt, swingCount, practiceSec, workoutName FROM sessions
-    WHERE number < ${cursor} ORDER BY number DESC LIMIT ${PAGE_SIZE}`);
+    WHERE number < ${after.number} ORDER BY number DESC LIMIT ${PAGE_SIZE}`);
 
 /** How much of what the demo limits has ever been done on this phone. */
 export const selectDemoUse = (db) =>

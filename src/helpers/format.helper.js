@@ -1,5 +1,10 @@
 import dayjs from 'dayjs';
-import { SPIN_LABELS, STROKE_LABELS, UNIT_LABELS } from '../constants/labels.constants';
+import {
+  SPIN_LABELS,
+  SPORT_LABELS,
+  STROKE_LABELS,
+  UNIT_LABELS,
+} from '../constants/labels.constants';
 import { shownSpeedOf } from '../domain/swing/units';
 
 /** "84" or "≥ 84": the ball's speed, unless `field` names the racket's. */
@@ -8,6 +13,19 @@ export const formatSpeedNumber = (speeds, units, field) =>
 
 export const formatSpeed = (speeds, units, field) =>
   `${formatSpeedNumber(speeds, units, field)} ${UNIT_LABELS[units]}`;
+
+export const NO_FIGURE = '–';
+
+/** "+3", "−2°" or "0". Null is no figure. */
+export function formatChange(change, unit = '') {
+  if (change === null) return NO_FIGURE;
+  return `${['−', '', '+'][Math.sign(change) + 1]}${Math.abs(change)}${unit}`;
+}
+
+export const racketWordOf = (sport) => (sport === 'pickleball' ? 'paddle' : 'racket');
+
+/** What a replay is called until it is renamed. */
+export const replayNameOf = ({ sport, stroke }) => `${SPORT_LABELS[sport]} ${stroke}`;
 
 /** "Topspin forehand", "Serve" */
 export const strokeNameOf = ({ stroke, spin }) =>
@@ -43,5 +61,3 @@ export function formatDuration(seconds) {
 }
 
 export const formatDate = (date) => dayjs(date).format('D MMM YYYY');
-
-export const formatMoment = (at) => dayjs(at).format('D MMM YYYY, HH:mm');

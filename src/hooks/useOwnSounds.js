@@ -1,16 +1,16 @@
 import { FAILURES } from '../constants/failures.constants';
 import { deleteSound, insertSound } from '../database/sounds.sql';
 import { SPORT_SOUND_ID } from '../domain/sound/sounds';
+import { useDatabaseMutation } from './mutations/useDatabaseMutation';
 import { useCore } from './useCore';
 import { useSettings } from './useSettings';
-import { useWrite } from './useWrite';
 
 /** Keeping and deleting the player's own sounds, each of which is a row and a file. */
 export function useOwnSounds() {
   const { services, database, fail } = useCore();
   const { soundFiles } = services;
   const { settings, change } = useSettings();
-  const write = useWrite();
+  const deleteRow = useDatabaseMutation(deleteSound);
 
   async function keep(take, name, onKept) {
     let fileName = null;
@@ -26,13 +26,12 @@ export function useOwnSounds() {
   }
 
   const remove = (sound) =>
-    write(
-      (db) => deleteSound(db, sound.id),
-      () => {
+    deleteRow(sound.id, {
+      onSuccess() {
         if (sound.uri) soundFiles.remove(sound.uri);
         if (settings.soundId === sound.id) change({ soundId: SPORT_SOUND_ID });
       },
-    );
+    });
 
   return { keep, remove };
 }

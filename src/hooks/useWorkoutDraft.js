@@ -1,16 +1,15 @@
 import { useState } from 'react';
-import { saveWorkout } from '../database/workouts.sql';
 import { fieldErrorsOf } from '../domain/typedInput';
 import { workoutSchema } from '../domain/workout/workout';
+import { useSaveWorkout } from './mutations/useSaveWorkout';
 import { useCore } from './useCore';
-import { useWrite } from './useWrite';
 
 const FIRST_BLOCK = { stroke: 'forehand', type: 'reps', target: 10, restSec: 15 };
 
 /** A workout being built from `start`, which has an id only if it is saved already. */
 export function useWorkoutDraft(start) {
   const { ids } = useCore().services;
-  const write = useWrite();
+  const saveWorkout = useSaveWorkout();
   const [original] = useState(() => ({
     ...start,
     id: start.id ?? ids.next(),
@@ -38,12 +37,8 @@ export function useWorkoutDraft(start) {
     },
 
     save() {
-      if (result.success) {
-        write(
-          (db) => saveWorkout(db, result.data),
-          () => setStatus('saved'),
-        );
-      } else setStatus('refused');
+      if (result.success) saveWorkout(result.data, { onSuccess: () => setStatus('saved') });
+      else setStatus('refused');
     },
   };
 }

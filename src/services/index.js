@@ -9,6 +9,7 @@ import { createCrashReports } from './crashReports.service';
 import { createHaptics } from './haptics.service';
 import { createKeepAwake } from './keepAwake.service';
 import { createLinks } from './links.service';
+import { createLocale } from './locale.service';
 import { createRecorder } from './recorder.service';
 import { createReminders } from './reminders.service';
 import { createAccelerometer, createGyroscope } from './sensors.service';
@@ -21,6 +22,7 @@ import { createTimePicker } from './timePicker.service';
 /** All that the app asks of the phone. */
 export function createServices() {
   const clock = createClock();
+  const locale = createLocale();
   const storage = AsyncStorage;
   const crashReports = createCrashReports({
     dsn: Constants.expoConfig?.extra?.sentryDsn,
@@ -44,12 +46,13 @@ export function createServices() {
     ids: { next: randomUUID },
     keepAwake: createKeepAwake(report),
     links: createLinks(),
+    locale,
     recorder: createRecorder(),
     reminders: createReminders(clock),
     soundFiles: createSoundFiles(),
     sounds: createSounds(report),
     speech: createSpeech(report),
     sqlite: createSqlite(),
-    timePicker: createTimePicker(),
+    timePicker: createTimePicker(locale),
   };
 }

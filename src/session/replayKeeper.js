@@ -1,6 +1,6 @@
-import { SPORT_LABELS } from '../constants/labels.constants';
 import { insertReplay } from '../database/replays.sql';
 import { recordMotion } from '../domain/replay/recordMotion';
+import { replayNameOf } from '../helpers/format.helper';
 
 /** Holds the clip of the session's fastest swing of each stroke, and saves one as a replay. */
 export function createReplayKeeper(core, { settings, demo, onSaved }) {
@@ -10,7 +10,7 @@ export function createReplayKeeper(core, { settings, demo, onSaved }) {
     const replay = {
       ...swing,
       ...recordMotion(clip, { ...swing.timing, rangeRadS: core.services.gyroscope.rangeRadS() }),
-      name: `${SPORT_LABELS[swing.sport]} ${swing.stroke}`,
+      name: replayNameOf(swing),
       hand: settings.hand,
       createdAt: swing.at,
     };

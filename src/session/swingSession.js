@@ -36,6 +36,7 @@ export function createSwingSession(core, mode) {
   const { hasHits } = SESSION_KINDS[mode.kind];
   const feed = createSwingFeed(core.services, { settings, hasHits, onHit, onStroke });
   let stopWatchingApp = null;
+  let isClosed = false;
   let ticker = null;
   let faultyTicks = 0;
   let nowMs = 0;
@@ -130,7 +131,7 @@ export function createSwingSession(core, mode) {
     kind: mode.kind,
     settings,
     live,
-    showsSpeeds: currentAccess(core).speeds,
+    beganWithSpeeds: currentAccess(core).speeds,
     acceptsTouch: feed.acceptsTouch,
     practiceSec: outputs.practice.seconds,
     saveReplay: outputs.replays.save,
@@ -154,11 +155,12 @@ export function createSwingSession(core, mode) {
       );
       await outputs.soundboard.load();
 
-      if (mode.waitsForStart || live.getState().run.phase !== PHASES.ready) return;
+      if (isClosed || mode.waitsForStart || live.getState().run.phase !== PHASES.ready) return;
       dispatch({ type: appState.isActive() ? ACTIONS.start : ACTIONS.pause });
     },
 
     close() {
+      isClosed = true;
       halt({ type: ACTIONS.stop });
       stopWatchingApp();
       outputs.voice.hush();

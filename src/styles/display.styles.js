@@ -22,6 +22,11 @@ export const styles = StyleSheet.create({
 
   meter: { height: 10, borderRadius: radius.pill },
 
+  table: { gap: space.sm },
+  tableRow: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  rowName: { flex: 1.4 },
+  cell: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+
   callout: { gap: space.md, padding: space.lg, borderRadius: radius.lg },
 
   placeholder: {

@@ -21,6 +21,9 @@ export const colors = {
 
   court: { tennis: '#2F7D5B', padel: '#2563B8', pickleball: '#7048B8' },
 
+  // Where contact belongs. Nothing that is measured has this colour.
+  guide: '#FF8AD8',
+
   // From slow to fast.
   speedScale: ['#2F6BFF', '#22C7E6', '#F5D93B', '#FF3B30'],
 };

@@ -1,5 +1,8 @@
+import { Box3, Vector3 } from 'three';
+import { range } from '../../src/domain/math';
 import { launchApp, restartApp } from '../support/app';
 import { find, openTab, recordReplay, tap, type } from '../support/player';
+import { sceneOnShow } from '../support/viewer';
 
 async function recordPadelReplay() {
   const phone = await launchApp();
@@ -8,10 +11,22 @@ async function recordPadelReplay() {
   return phone;
 }
 
-test('check 6: a padel replay shows the glass court, and the ball comes off the glass', async () => {
+test('check 6: a padel replay shows a court of 10 by 20 m, walled with glass', async () => {
   await recordPadelReplay();
 
-  expect(find(/glass-walled padel court.*then comes off the glass/)).toBeVisible();
+  const glass = new Box3().setFromObject(sceneOnShow().root.getObjectByName('glass'));
+
+  expect(glass.getSize(new Vector3()).round().toArray()).toEqual([10, 3, 20]);
+});
+
+test('check 6: the ball reaches the far glass and comes back off it', async () => {
+  await recordPadelReplay();
+  const { model, placeAt } = sceneOnShow();
+
+  const depths = range(model.durationMs / 10 + 1).map((step) => placeAt('ball', 10 * step).z);
+
+  expect(Math.min(...depths)).toBeCloseTo(-10);
+  expect(depths.at(-1)).toBeGreaterThan(-9.5);
 });
 
 test('check 6: a new replay appears in the list', async () => {

@@ -46,8 +46,15 @@ describe('a first visit, in Chromium', () => {
     await app.see('Today: 1 of 20 swings');
   });
 
-  test('the padel scene takes 60 draw calls or fewer', async (t) => {
+  test('two padel replays together take 60 draw calls or fewer', async (t) => {
+    await app.recordReplay('Topspin');
+    await app.tap('Back');
     await app.recordReplay('Whip');
+    await app.tap('Compare');
+    await app.see('Compare with');
+    await app.tap(/^Topspin · /);
+    await app.see('Pause');
+    await app.see('Play');
 
     const { drawsThisFrame } = await gl();
     t.diagnostic(`${drawsThisFrame} draw calls`);

@@ -30,6 +30,7 @@ export function createPhone({
   store = 'new',
   saved = {},
   databaseFile,
+  uses24Hours = true,
   clock = createClock(),
 } = {}) {
   const disk = createFakeDisk();
@@ -68,6 +69,7 @@ export function createPhone({
       openAppSettings: async () => seen.links.push('app settings'),
       openSubscription: async (productId) => seen.links.push(productId),
     },
+    locale: { uses24Hours: () => uses24Hours },
     recorder: microphone.recorder,
     reminders: createFakeReminders(clock),
     soundFiles: microphone.soundFiles,

@@ -5,15 +5,32 @@ import { find, openTab, tap } from '../support/player';
 
 // What a player stored with a release must open in every later one. Never edit a fixture: add a
 // folder for each new format, with the same practice in it.
-describe.each(readdirSync('test/fixtures'))('data in %s', (format) => {
+function launchWith(format, store = 'offline') {
   const read = (name) => readFileSync(`test/fixtures/${format}/${name}`);
-  const launch = (store = 'offline') =>
-    launchApp({
-      at: '2027-03-11 12:00',
-      store,
-      databaseFile: read('thwock.db'),
-      saved: JSON.parse(read('storage.json')),
-    });
+  return launchApp({
+    at: '2027-03-11 12:00',
+    store,
+    databaseFile: read('thwock.db'),
+    saved: JSON.parse(read('storage.json')),
+  });
+}
+
+const FORMATS = readdirSync('test/fixtures').filter((name) => name.startsWith('format-'));
+
+test.each([
+  ['format-1', 'Lob test', /^The face was .+ The path is estimated/],
+  ['format-3', 'Own path', /^You swung up at 2\d°/],
+])('in %s, the replay "%s" reads %s', async (format, name, reading) => {
+  await launchWith(format);
+  await openTab('Replays');
+
+  await tap(name);
+
+  expect(find(reading)).toBeVisible();
+});
+
+describe.each(FORMATS)('data in %s', (format) => {
+  const launch = (store) => launchWith(format, store);
 
   test('keeps today’s ring and Pro', async () => {
     await launch();

@@ -1,5 +1,5 @@
 import { greatest } from 'd3-array';
-import { holdStill, inSequence, samplesOf } from '../../dev/motion/motion';
+import { holdStill, inSequence, samplesOf, withinRange } from '../../dev/motion/motion';
 import { sampleSwing } from '../../dev/sampleHistory';
 import { lengthOf } from '../../src/domain/motion/vector';
 import { recordMotion } from '../../src/domain/replay/recordMotion';
@@ -8,14 +8,20 @@ import { WINDOW_MS } from '../../src/domain/replay/window';
 import { measuresOf } from '../../src/domain/swing/measures';
 
 /** The replay that a capture of `motion` would store. */
-export function replayOf(motion, fields) {
-  const samples = samplesOf(inSequence(holdStill(3000), motion, holdStill(WINDOW_MS)));
+export function replayOf(
+  motion,
+  { rangeRadS = Infinity, grip = (sample) => sample, ...fields } = {},
+) {
+  const samples = samplesOf(inSequence(holdStill(3000), motion, holdStill(WINDOW_MS))).map(grip);
   const { tMs: peakMs, turn } = greatest(samples, (sample) => lengthOf(sample.turn));
-  const how = { peakMs, rangeRadS: Infinity, sport: 'tennis', hand: 'right', ...fields };
+  const clip = withinRange(samples, rangeRadS);
+  const { contactMs, pathDeg, faceDeg } = measuresOf(clip, { peakMs, rangeRadS, sport: 'tennis' });
 
   return {
     ...sampleSwing({ at: 0, peakAngVel: lengthOf(turn), ...fields }),
-    ...recordMotion(samples, { ...how, ...measuresOf(samples, how) }),
+    ...recordMotion(clip, { peakMs, contactMs, rangeRadS }),
+    pathDeg,
+    faceDeg,
     name: 'Replay',
     hand: 'right',
     createdAt: 0,

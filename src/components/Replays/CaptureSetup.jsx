@@ -34,9 +34,7 @@ export function CaptureSetup({ session, run }) {
         <Panel>
           <IconLine icon="numeric-1-circle">Take your grip.</IconLine>
           <IconLine icon="numeric-2-circle">Wait for “Ready”.</IconLine>
-          <IconLine icon="numeric-3-circle">
-            Play one stroke on the spot, and see it in 3D.
-          </IconLine>
+          <IconLine icon="numeric-3-circle">Play one stroke on the spot.</IconLine>
         </Panel>
       </ScreenBody>
       <ScreenFooter>

@@ -7,8 +7,8 @@ import { buildReplayScene } from './scene/replayScene';
 // A phone's depth buffer has 16 bits, so the range is kept short.
 const CAMERA = { fov: FIELD_OF_VIEW_DEG, near: 0.5, far: 100 };
 
-function Scene({ model, playback }) {
-  const [replayScene] = useState(() => buildReplayScene(model));
+function Scene({ model, other, playback }) {
+  const [replayScene] = useState(() => buildReplayScene(model, other));
   const scene = useThree((state) => state.scene);
   const invalidate = useThree((state) => state.invalidate);
   const { advance, onMove, placement, timeMs } = playback.getState();
@@ -33,7 +33,7 @@ function Scene({ model, playback }) {
   return null;
 }
 
-export const ReplayCanvas = memo(function ReplayCanvas({ model, playback }) {
+export const ReplayCanvas = memo(function ReplayCanvas(props) {
   return (
     // The canvas lays a view over itself that would take the touches meant for our gestures.
     <Canvas
@@ -43,7 +43,7 @@ export const ReplayCanvas = memo(function ReplayCanvas({ model, playback }) {
       pointerEvents="none"
       onCreated={({ gl }) => gl.setClearColor(colors.charcoal)}
     >
-      <Scene model={model} playback={playback} />
+      <Scene {...props} />
     </Canvas>
   );
 });

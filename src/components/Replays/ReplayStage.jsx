@@ -5,8 +5,9 @@ import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { styles } from '../../styles/replays.styles';
 import { CrashBoundary } from '../CrashBoundary';
 import { Placeholder } from '../Placeholder';
+import { Fill } from '../Row';
 import { ReplayCanvas } from './ReplayCanvas';
-import { ReplayKey } from './ReplayKey';
+import { ViewChoices } from './ViewChoices';
 
 const RADIANS_PER_DP = 0.009;
 
@@ -27,7 +28,7 @@ const NoPicture = () => (
   />
 );
 
-export function ReplayStage({ model, playback }) {
+export function ReplayStage({ model, other, playback, children }) {
   const { crashReports } = useCore().services;
   const { fitTo, orbitBy, scrubTo, zoomBy } = playback.getState();
   // Android takes the GL context away from a hidden view, and does not say so.
@@ -50,22 +51,22 @@ export function ReplayStage({ model, playback }) {
   }
 
   return (
-    <>
+    <View style={styles.stage}>
       <CrashBoundary onError={onGlFailure} Fallback={NoPicture}>
         <GestureDetector gesture={Gesture.Simultaneous(orbit, pinch)}>
-          <View
+          <Fill
             accessible
             role="img"
             aria-label={describe(model)}
             collapsable={false}
-            style={styles.stage}
             onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout)}
           >
-            {isOnScreen && <ReplayCanvas model={model} playback={playback} />}
-          </View>
+            {isOnScreen && <ReplayCanvas model={model} other={other} playback={playback} />}
+          </Fill>
         </GestureDetector>
+        <ViewChoices playback={playback} />
       </CrashBoundary>
-      <ReplayKey />
-    </>
+      <View style={[styles.floating, styles.stageActions]}>{children}</View>
+    </View>
   );
 }

@@ -1,13 +1,15 @@
 import { scaleLinear } from 'd3-scale';
-import { area } from 'd3-shape';
+import { area, line } from 'd3-shape';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { lengthOf } from '../../domain/motion/vector';
 import { useWidth } from '../../hooks/useWidth';
 import { styles } from '../../styles/replays.styles';
 import { colors, TOUCH_TARGET } from '../../theme';
+import { SCALE_RAD_S } from './speedScale';
 
 // The play and speed buttons beside it, with their margins.
 const NEIGHBOURS_DP = 164;
@@ -15,17 +17,19 @@ const STEP_MS = 40;
 const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The playhead, over the curve of the racket's speed, with a dot at contact. */
-export function Scrubber({ model, playback }) {
+export function Scrubber({ model, other, playback }) {
   const { onMove, scrubTo, timeMs } = playback.getState();
   const { poses, contact, durationMs } = model;
   const [width, onLayout] = useWidth(NEIGHBOURS_DP);
   const x = scaleLinear([0, durationMs], [0, width]);
-  const y = scaleLinear([0, 1], [TOUCH_TARGET - 2, 6]);
-  const curve = area(
-    (pose) => x(pose.tMs),
-    TOUCH_TARGET,
-    (pose) => y(pose.speedShare),
+  const topRadS = Math.max(
+    SCALE_RAD_S.at(-1),
+    ...[model, other ?? model].map(({ peak }) => lengthOf(peak.turn)),
   );
+  const y = scaleLinear([0, topRadS], [TOUCH_TARGET - 2, 6]).clamp(true);
+  const heightOf = (pose) => y(lengthOf(pose.turn));
+  const curve = area((pose) => x(pose.tMs), TOUCH_TARGET, heightOf);
+  const otherCurve = line((pose) => x(pose.tMs - other.contact.tMs + contact.tMs), heightOf);
 
   const playheadMs = useSharedValue(0);
   useEffect(() => onMove((tMs) => playheadMs.set(tMs)), [onMove, playheadMs]);
@@ -57,13 +61,11 @@ export function Scrubber({ model, playback }) {
       >
         <Svg width={width} height={TOUCH_TARGET}>
           <Rect y={y(0)} width={width} height={2} fill={colors.steel} />
-          <Path d={curve(poses)} fill={colors.silver} opacity={0.6} />
-          <Circle
-            cx={x(contact.tMs)}
-            cy={y(contact.speedShare)}
-            r={5}
-            fill={colors.speedScale.at(-1)}
-          />
+          <Path d={curve(poses)} fill={colors.ball} opacity={0.5} />
+          {other && (
+            <Path d={otherCurve(other.poses)} fill="none" stroke={colors.silver} strokeWidth={2} />
+          )}
+          <Circle cx={x(contact.tMs)} cy={heightOf(contact)} r={4} fill={colors.white} />
         </Svg>
         <Animated.View style={[styles.playhead, atPlayhead]} />
       </View>

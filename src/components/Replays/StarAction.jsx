@@ -1,15 +1,15 @@
-import { starReplay } from '../../database/replays.sql';
-import { useWrite } from '../../hooks/useWrite';
+import { useUpdateReplay } from '../../hooks/mutations/useUpdateReplay';
 import { IconAction } from '../IconAction';
 
-export function StarAction({ replay: { id, name, starred } }) {
-  const write = useWrite();
+export function StarAction({ replay }) {
+  const { name, starred } = replay;
+  const updateReplay = useUpdateReplay();
 
   return (
     <IconAction
       icon={starred ? 'star' : 'star-outline'}
       label={`${starred ? 'Unstar' : 'Star'} ${name}`}
-      onPress={() => write((db) => starReplay(db, { id, starred: !starred }))}
+      onPress={() => updateReplay({ ...replay, starred: !starred })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { PHASES } from '../../constants/session.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
 import { fastestOf, isScored } from '../../domain/swing/summary';
 import { strokeNameOf } from '../../helpers/format.helper';
+import { useShowsSpeeds } from '../../hooks/useShowsSpeeds';
 import { styles } from '../../styles/session.styles';
 import { SpeedFigure } from '../Figure';
 import { Note } from '../Note';
@@ -49,7 +50,9 @@ function Verdict({ run, last, kind, showsSpeeds }) {
   );
 }
 
-export function HittingReadout({ session: { kind, showsSpeeds }, live: { run, swings } }) {
+export function HittingReadout({ session, live: { run, swings } }) {
+  const { kind } = session;
+  const showsSpeeds = useShowsSpeeds(session);
   const last = swings.at(-1);
 
   return (

@@ -2,11 +2,13 @@ import { useStore } from 'zustand';
 import { PHASES } from '../../constants/session.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
 import { formatSpeed } from '../../helpers/format.helper';
+import { useShowsSpeeds } from '../../hooks/useShowsSpeeds';
 import { Callout } from '../Callout';
 import { GoalPanel } from '../GoalPanel';
 import { Placeholder } from '../Placeholder';
 import { Screen, ScreenBody, ScreenFooter } from '../Screen';
 import { TabTitle } from '../TopBar';
+import { BestReplays } from './BestReplays';
 import { LevelOffer } from './LevelOffer';
 import { SessionControls } from './SessionControls';
 import { SwingSummary } from './SwingSummary';
@@ -14,7 +16,8 @@ import { SwingSummary } from './SwingSummary';
 /** The screen that ends a session. One that the player stopped can be taken up again. */
 export function SessionSummary({ session, title, message, onDone, children }) {
   const live = useStore(session.live);
-  const { kind, settings, showsSpeeds } = session;
+  const { kind, settings } = session;
+  const showsSpeeds = useShowsSpeeds(session);
   const record = showsSpeeds && live.swings.findLast((swing) => swing.record);
   const hasSwings = live.swings.length > 0;
   const keepGoing = { icon: 'play', label: 'Keep going', action: session.start };
@@ -43,6 +46,9 @@ export function SessionSummary({ session, title, message, onDone, children }) {
         )}
         {hasSwings && SESSION_KINDS[kind].hasHits && (
           <LevelOffer swings={live.swings} playedLevel={settings.level} />
+        )}
+        {hasSwings && SESSION_KINDS[kind].offersReplays && (
+          <BestReplays session={session} swings={live.swings} />
         )}
         <GoalPanel />
         {children}

@@ -1,7 +1,8 @@
 import { SESSION_KINDS } from '../../domain/sessionKinds';
-import { formatDuration, formatMoment } from '../../helpers/format.helper';
+import { formatDuration } from '../../helpers/format.helper';
 import { useSessionSwingsQuery } from '../../hooks/queries/useSessionSwingsQuery';
 import { useAccess } from '../../hooks/useAccess';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { Note } from '../Note';
 import { QueryResult } from '../QueryResult';
 import { SwingSummary } from '../Session/SwingSummary';
@@ -11,6 +12,7 @@ export const sessionTitleOf = (session) => session.workoutName ?? SESSION_KINDS[
 
 export function PastSessionSheet({ session, onDismiss }) {
   const swings = useSessionSwingsQuery(session);
+  const { formatMoment } = useTimeFormat();
   const { speeds } = useAccess();
 
   return (

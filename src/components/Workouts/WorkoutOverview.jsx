@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 import { ROUTES } from '../../constants/routes.constants';
-import { deleteWorkout } from '../../database/workouts.sql';
 import { nameOfCopy } from '../../domain/workout/workout';
-import { useMissingSensor } from '../../hooks/queries/useMissingSensor';
+import { useDeleteWorkout } from '../../hooks/mutations/useDeleteWorkout';
 import { useAccess } from '../../hooks/useAccess';
-import { useFirstGuide } from '../../hooks/useFirstGuide';
 import { useGate } from '../../hooks/useGate';
 import { useLeave } from '../../hooks/useLeave';
-import { useWrite } from '../../hooks/useWrite';
+import { useSessionStart } from '../../hooks/useSessionStart';
 import { ActionButton } from '../ActionButton';
 import { DeleteAction } from '../DeleteAction';
 import { GuideSheet } from '../Guide/GuideSheet';
@@ -26,11 +24,10 @@ import { blockTextOf, lengthTextOf } from './workoutText';
 export function WorkoutOverview({ workout, onStart }) {
   const navigation = useNavigation();
   const access = useAccess();
-  const missingSensor = useMissingSensor();
   const gate = useGate();
-  const write = useWrite();
+  const deleteWorkout = useDeleteWorkout();
   const leave = useLeave();
-  const { afterGuide, guideProps } = useFirstGuide();
+  const { start, missingSensor, guideProps } = useSessionStart();
 
   const { id, name, sport, blocks } = workout;
   const openBuilder = (draft) =>
@@ -54,7 +51,7 @@ export function WorkoutOverview({ workout, onStart }) {
             <DeleteAction
               name={name}
               message="Your past sessions and totals stay as they are."
-              onDelete={() => write((db) => deleteWorkout(db, id), leave)}
+              onDelete={() => deleteWorkout(id, { onSuccess: leave })}
             />
           </>
         )}
@@ -79,10 +76,7 @@ export function WorkoutOverview({ workout, onStart }) {
               : 'You’ve used your demo workout.'}
           </Note>
         )}
-        <ActionButton
-          disabled={Boolean(missingSensor)}
-          onPress={() => gate('workouts', () => afterGuide(onStart))}
-        >
+        <ActionButton disabled={Boolean(missingSensor)} onPress={() => start('workouts', onStart)}>
           Start
         </ActionButton>
       </ScreenFooter>

@@ -1,5 +1,6 @@
 import { FIRST_TABLES } from './001-firstTables';
 import { SWING_MEASURES } from './002-swingMeasures';
+import { REPLAY_MEASURES } from './003-replayMeasures';
 
 /** Migration N takes the database to format N. Add to the end, and never edit a released one. */
-export const MIGRATIONS = [FIRST_TABLES, SWING_MEASURES];
+export const MIGRATIONS = [FIRST_TABLES, SWING_MEASURES, REPLAY_MEASURES];

@@ -4,6 +4,9 @@ import { degreesOf } from '../math';
 
 export const ZERO = { x: 0, y: 0, z: 0 };
 
+/** In a trace and on a court. */
+export const UP = { x: 0, y: 1, z: 0 };
+
 export const scaled = ({ x, y, z }, factor) => ({ x: x * factor, y: y * factor, z: z * factor });
 
 /** a + b × factor */

@@ -1,9 +1,10 @@
 import { Box3, MathUtils, Vector3 } from 'three';
 import { clamp, lerp } from '../math';
+import { UP } from '../motion/vector';
 import { SPORTS } from '../sports';
 import { directionOf, onHittingSide, openingAnglesOf } from './openingAngles';
-import { UP } from './orientation';
 import { pointOnRacket } from './replayModel';
+import { NECK_HEIGHT_M } from './stance';
 
 export const FIELD_OF_VIEW_DEG = 42;
 
@@ -16,8 +17,9 @@ const VIEWS = {
 };
 
 const ELEVATION_LIMITS = [0.03, 1.5];
-const DISTANCE_LIMITS_M = [1.8, 45];
-const MARGIN = 1.12;
+const DISTANCE_LIMITS_M = [1.3, 45];
+// Room for the controls that float over the top and the foot of the picture.
+const MARGIN = 1.2;
 // Any nearer, and the figure would hide a small stroke such as a dink.
 const NEAREST_FRAMING_M = 3.2;
 // The camera stays on the stroke until it is this many times as far as it opened.
@@ -30,7 +32,7 @@ const centreOf = (points) => new Box3().setFromPoints(points).getCenter(new Vect
 /** The camera at `angles` that is just far enough away to show all the points. */
 function framing(points, centre, angles, aspect) {
   const back = directionOf(angles);
-  const right = UP.clone().cross(back).normalize();
+  const right = new Vector3().crossVectors(UP, back).normalize();
   const up = back.clone().cross(right);
   const slope = Math.tan(MathUtils.degToRad(FIELD_OF_VIEW_DEG / 2)) / MARGIN;
 
@@ -61,10 +63,10 @@ export function createCameraRig(model, aspect) {
   const stroke = [
     ...model.swingPoses.map((pose) => pointOnRacket(pose, SPORTS[model.sport].sweetSpotM + 0.25)),
     ...model.swingPoses.map((pose) => pose.hand),
-    model.contactZone,
-    stance.clone().setY(0.15),
-    stance.clone().setY(contact.shoulder.y + 0.4),
-  ];
+    new Vector3(0, 0, 0),
+    new Vector3(0, NECK_HEIGHT_M + 0.4, 0),
+  ].map((point) => point.clone().add(stance));
+  const contactPoint = model.contactPoint.clone().add(stance);
   const shot = [...stroke, ...model.flight.steps.map(({ x, y, z }) => new Vector3(x, y, z))];
   const anglesOf = (name) => onHittingSide(VIEWS[name], model);
 
@@ -90,11 +92,15 @@ export function createCameraRig(model, aspect) {
       };
     },
 
-    // The target slides with the distance, so that zooming in always comes back to the stroke.
+    // The target slides with the distance, so that zooming in always ends at contact.
     placementOf(camera) {
       const nearM = Math.min(ON_STROKE_RATIO * close.distance, wide.distance - 1);
-      const share = clamp(MathUtils.inverseLerp(nearM, wide.distance, camera.distance), 0, 1);
-      const target = closeTarget.clone().lerp(wideTarget, share);
+      const shareOf = (fromM, toM) =>
+        clamp(MathUtils.inverseLerp(fromM, toM, camera.distance), 0, 1);
+      const target = closeTarget
+        .clone()
+        .lerp(wideTarget, shareOf(nearM, wide.distance))
+        .lerp(contactPoint, shareOf(NEAREST_FRAMING_M, DISTANCE_LIMITS_M[0]));
       return { target, position: directionOf(camera).multiplyScalar(camera.distance).add(target) };
     },
   };

@@ -11,6 +11,7 @@ const LESS_PACE = 0.94;
 const NET_MARGIN_M = 0.1;
 const SHORT_BY_M = 0.25;
 const FLOOR_GRIP = 0.75;
+const TOPSPIN = { topspin: 0.2, flat: 0.04, slice: -0.08 };
 
 /** The flight at `speedMps` that comes down nearest the target. */
 function aim(from, target, speedMps, fly) {
@@ -61,11 +62,11 @@ const offWalls =
  * A good shot of this stroke from the point `from`, up to its second bounce. It illustrates the
  * estimated speed: a ball launched along the measured face would nearly always miss.
  */
-export function flightOf({ sport, stroke, ballSpeedMps, from }) {
+export function flightOf({ sport, stroke, spin, ballSpeedMps, from }) {
   const [court, ball, shot] = [COURTS[sport], BALLS[sport], shotOf(sport, stroke)];
   const crossCourtShare = shot.action === 'dink' ? 0.05 : 0.3;
   const target = { x: -Math.sign(from.x) * crossCourtShare * court.halfWidth, z: -shot.landsM };
-  const fly = (start) => flyToFloor(start, ball, shot.topspin);
+  const fly = (start) => flyToFloor(start, ball, TOPSPIN[spin] ?? shot.topspin);
 
   const toBounce = solveShot({
     from,
@@ -82,12 +83,15 @@ export function flightOf({ sport, stroke, ballSpeedMps, from }) {
     vz: landing.vz * FLOOR_GRIP,
   };
   const afterBounce = flyToFloor(rebound, ball, 0, offWalls(court)).slice(1);
-  const steps = [...toBounce, ...afterBounce];
+  const steps = [...toBounce, ...afterBounce].map((step, index) => ({
+    ...step,
+    tMs: index * BALL_STEP_MS,
+  }));
 
   return {
     steps,
     landing,
     glassBounce: afterBounce.find((step) => step.vz > 0) ?? null,
-    durationMs: (steps.length - 1) * BALL_STEP_MS,
+    durationMs: steps.at(-1).tMs,
   };
 }

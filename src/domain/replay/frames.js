@@ -1,26 +1,34 @@
 import { clamp, range } from '../math';
 import { FRAME_MS } from '../motion/trace';
+import { scaled } from '../motion/vector';
 
-// A replay's frames as a blob. docs/stored-data.md has the layout.
-const FORMAT = 1;
-const HEADER_WORDS = 2;
-const FRAME_WORDS = 8;
+// A replay's motion as a blob of 16-bit words. docs/stored-data.md has the layouts.
+const FORMAT = 2;
+const LAYOUTS = { 1: { headerWords: 2, frameWords: 8 }, 2: { headerWords: 3, frameWords: 11 } };
+
 const WORD_BYTES = 2;
 const WORD_MAX = 32_767;
 const STEPS_PER_RAD_S = 200;
+const STEPS_PER_M = 1000;
 
-/** Each frame is `{ tMs, orientation: [x, y, z, w], turnRate: { x, y, z } }`. */
-export function encodeFrames(frames) {
+const wordsOf = ({ x, y, z }, steps) => [x * steps, y * steps, z * steps];
+
+const vectorOf = ([x, y, z], steps) => scaled({ x, y, z }, 1 / steps);
+
+/** `frames` are those of a trace. Their times are stored from the first one's. */
+export function encodeMotion({ frames, contactIndex }) {
   const words = [
     FORMAT,
     frames.length,
-    ...frames.flatMap(({ tMs, orientation, turnRate: { x, y, z } }) => [
-      tMs,
-      ...orientation.map((part) => part * WORD_MAX),
-      ...[x, y, z].map((rate) => rate * STEPS_PER_RAD_S),
+    contactIndex,
+    ...frames.flatMap(({ orientation, turn, hand }, index) => [
+      index * FRAME_MS,
+      ...wordsOf(orientation, WORD_MAX),
+      orientation.w * WORD_MAX,
+      ...wordsOf(turn, STEPS_PER_RAD_S),
+      ...wordsOf(hand, STEPS_PER_M),
     ]),
   ];
-
   const view = new DataView(new ArrayBuffer(words.length * WORD_BYTES));
   words.forEach((word, index) =>
     view.setInt16(index * WORD_BYTES, clamp(Math.round(word), -WORD_MAX, WORD_MAX), true),
@@ -28,30 +36,34 @@ export function encodeFrames(frames) {
   return new Uint8Array(view.buffer);
 }
 
-const isWhole = (frame, index) =>
-  frame.tMs === index * FRAME_MS && Math.abs(Math.hypot(...frame.orientation) - 1) < 0.001;
+const frameOf = ([tMs, ...words]) => ({
+  tMs,
+  orientation: { ...vectorOf(words, WORD_MAX), w: words[3] / WORD_MAX },
+  turn: vectorOf(words.slice(4), STEPS_PER_RAD_S),
+  hand: words.length > 7 ? vectorOf(words.slice(7), STEPS_PER_M) : null,
+});
 
-/** Null if the blob is damaged, or in a format that this release does not know. */
-export function decodeFrames(blob) {
+const isWhole = ({ tMs, orientation }, index) =>
+  tMs === index * FRAME_MS && Math.abs(Math.hypot(...Object.values(orientation)) - 1) < 0.001;
+
+/**
+ * `{ frames, contactIndex }`, or null if the blob is damaged or of an unknown format. In format 1
+ * `contactIndex` and each `hand` are null.
+ */
+export function decodeMotion(blob) {
   if (!ArrayBuffer.isView(blob)) return null;
   const view = new DataView(blob.buffer, blob.byteOffset, blob.byteLength);
   const words = range(Math.floor(blob.byteLength / WORD_BYTES)).map((index) =>
     view.getInt16(index * WORD_BYTES, true),
   );
-  const [format, count] = words;
-  if (format !== FORMAT || count < 1 || words.length !== HEADER_WORDS + count * FRAME_WORDS) {
-    return null;
-  }
+  if (!LAYOUTS[words[0]]) return null;
 
-  const frames = range(count).map((index) => {
-    const start = HEADER_WORDS + index * FRAME_WORDS;
-    const [tMs, ...rest] = words.slice(start, start + FRAME_WORDS);
-    const [x, y, z] = rest.slice(4).map((word) => word / STEPS_PER_RAD_S);
-    return {
-      tMs,
-      orientation: rest.slice(0, 4).map((word) => word / WORD_MAX),
-      turnRate: { x, y, z },
-    };
-  });
-  return frames.every(isWhole) ? frames : null;
+  const { headerWords, frameWords } = LAYOUTS[words[0]];
+  const [, count, contactIndex = null] = words.splice(0, headerWords);
+  if (!(count > 0) || words.length !== count * frameWords) return null;
+
+  const frames = range(count).map((index) =>
+    frameOf(words.slice(index * frameWords, (index + 1) * frameWords)),
+  );
+  return frames.every(isWhole) ? { frames, contactIndex } : null;
 }

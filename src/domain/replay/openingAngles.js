@@ -2,11 +2,11 @@ import { Vector3 } from 'three';
 import { SPORTS } from '../sports';
 import { pointOnRacket } from './replayModel';
 
-// In order of preference: over the shoulder with the net in view, from beside, and from high up.
+// In order of preference: over the shoulder with the net in view, from beside, and from side on.
 const CANDIDATES = [
   { azimuth: 0.55, elevation: 0.4 },
   { azimuth: 1.15, elevation: 0.3 },
-  { azimuth: 0.9, elevation: 0.85 },
+  { azimuth: 1.5, elevation: 0.45 },
 ];
 
 const GOOD_ENOUGH_SHARE = 0.6;
@@ -15,7 +15,10 @@ const GOOD_ENOUGH_SHARE = 0.6;
 export const directionOf = ({ azimuth, elevation }) =>
   new Vector3().setFromSphericalCoords(1, Math.PI / 2 - elevation, azimuth);
 
-export const onHittingSide = (angles, { side }) => ({ ...angles, azimuth: angles.azimuth * side });
+export const onHittingSide = (angles, { build }) => ({
+  ...angles,
+  azimuth: angles.azimuth * build.side,
+});
 
 /** Where a replay opens: the first place from which the swing's arc is not seen edge on. */
 export function openingAnglesOf(model) {

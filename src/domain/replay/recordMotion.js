@@ -1,24 +1,31 @@
-import { composed, rotationAbout } from '../motion/rotation';
+import { composed, rotated, rotationAbout } from '../motion/rotation';
 import { between, nearest } from '../motion/series';
-import { FRAME_MS, traceOf } from '../motion/trace';
+import { traceOf } from '../motion/trace';
+import { CLIP_MS } from '../motion/tracker';
+import { minus, UP } from '../motion/vector';
 import { levelStepAt } from '../swing/measures';
-import { encodeFrames } from './frames';
-import { windowAround } from './window';
+import { encodeMotion } from './frames';
+import { msNeededAfter, windowAround } from './window';
 
-const VERTICAL = { x: 0, y: 1, z: 0 };
-
-/** What a replay stores of a clip: its frames as a blob, and which of them is the peak. */
+/**
+ * What a replay stores of a clip: its motion as a blob, turned so that the net lies toward -z, and
+ * which frame is the peak.
+ */
 export function recordMotion(clip, { peakMs, contactMs, rangeRadS }) {
-  const trace = traceOf(clip, { peakMs, rangeRadS });
-  const toNet = levelStepAt(trace, contactMs);
-  const onCourt = rotationAbout(VERTICAL, Math.atan2(toNet.x, -toNet.z));
+  const needed = between(clip, peakMs - CLIP_MS.before, peakMs + msNeededAfter(clip, peakMs));
+  const trace = traceOf(needed, { peakMs, rangeRadS, ...windowAround(needed, peakMs) });
 
-  const { fromMs, toMs } = windowAround(trace, peakMs);
-  const kept = between(trace, fromMs, toMs);
-  const frames = kept.map(({ turn, orientation }, index) => ({
-    tMs: index * FRAME_MS,
-    orientation: Object.values(composed(onCourt, orientation)),
-    turnRate: turn,
+  const contact = nearest(trace, contactMs);
+  const toNet = levelStepAt(trace, contactMs);
+  const onCourt = rotationAbout(UP, Math.atan2(toNet.x, -toNet.z));
+  const frames = trace.map(({ turn, orientation, hand }) => ({
+    turn,
+    orientation: composed(onCourt, orientation),
+    hand: rotated(minus(hand, contact.hand), onCourt),
   }));
-  return { blob: encodeFrames(frames), peakIndex: kept.indexOf(nearest(kept, peakMs)) };
+
+  return {
+    blob: encodeMotion({ frames, contactIndex: trace.indexOf(contact) }),
+    peakIndex: trace.indexOf(nearest(trace, peakMs)),
+  };
 }

@@ -1,8 +1,11 @@
+import { COURTS } from './courts';
+
 // What a good shot of each stroke is like, for a player of about 1.78 m. These are our estimates.
 //   contact   where it belongs, in metres from the body: to the hitting side, up, and forward
 //   fromNetM  how far from the net it is hit; landsM, how far past the net it lands
+//   servesBehindM  for a serve instead: how far from the net its line is
 //   speedsMps  the ball speeds at which it looks natural
-//   topspin   the downward lift coefficient; a slice's is negative
+//   topspin   the downward lift coefficient; a slice's is negative. A measured spin replaces it
 
 const TENNIS_DRIVE = {
   action: 'drive',
@@ -44,7 +47,7 @@ const SHOTS = {
     serve: {
       action: 'overhead',
       contact: [0.1, 2.65, 0.3],
-      fromNetM: 11.8,
+      servesBehindM: COURTS.tennis.halfLength,
       landsM: 5.5,
       speedsMps: [18, 52],
       topspin: 0.08,
@@ -65,7 +68,7 @@ const SHOTS = {
     serve: {
       action: 'underarm',
       contact: [0.55, 0.85, 0.3],
-      fromNetM: 7.3,
+      servesBehindM: COURTS.padel.crossLine,
       landsM: 6.5,
       speedsMps: [15, 20],
       topspin: 0,
@@ -102,7 +105,7 @@ const SHOTS = {
     serve: {
       action: 'underarm',
       contact: [0.35, 0.65, 0.4],
-      fromNetM: 6.9,
+      servesBehindM: COURTS.pickleball.halfLength,
       landsM: 5,
       speedsMps: [13, 20],
       topspin: 0.08,

@@ -1,3 +1,4 @@
+import { between } from '../motion/series';
 import { lengthOf } from '../motion/vector';
 
 export const WINDOW_MS = 2500;
@@ -13,7 +14,7 @@ const PAUSE_MS = 600;
 /** The stretch of the samples, `{ fromMs, toMs }`, that a replay keeps of the stroke at `peakMs`. */
 export function windowAround(samples, peakMs) {
   let motionStartMs = peakMs;
-  for (const sample of samples.filter(({ tMs }) => tMs < peakMs).reverse()) {
+  for (const sample of between(samples, peakMs - WINDOW_MS, peakMs).reverse()) {
     if (motionStartMs - sample.tMs > PAUSE_MS) break;
     if (lengthOf(sample.turn) >= MOVING_RAD_S) motionStartMs = sample.tMs;
   }

@@ -1,5 +1,5 @@
-import { greatest, mean } from 'd3-array';
-import { isTouchStroke } from '../sports';
+import { greatest, groups, mean } from 'd3-array';
+import { isTouchStroke, STROKES } from '../sports';
 
 export const fastestOf = (swings) => greatest(swings, (swing) => swing.headSpeedMps) ?? null;
 
@@ -18,3 +18,9 @@ export function hitScoreOf(swings) {
   const tries = swings.filter(isScored);
   return { tries: tries.length, hits: tries.filter((swing) => swing.hit).length };
 }
+
+/** `[stroke, swings]` for each stroke that was played, in the picker's order. */
+export const byStroke = (swings) =>
+  groups(swings, (swing) => swing.stroke).sort(
+    ([a], [b]) => STROKES.indexOf(a) - STROKES.indexOf(b),
+  );

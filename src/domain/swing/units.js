@@ -7,3 +7,9 @@ export function shownSpeedOf(speeds, units, field = 'ballSpeedMps') {
   const speed = inUnits(speeds[field], units);
   return speeds.saturated ? Math.floor(speed) : Math.round(speed);
 }
+
+/** How far the shown speed has risen. Null if either is missing or only a lower bound. */
+export function speedChangeOf(before, after, units, field) {
+  if (!before || !after || before.saturated || after.saturated) return null;
+  return shownSpeedOf(after, units, field) - shownSpeedOf(before, units, field);
+}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { FIRST_CURSOR, PAGE_SIZE } from '../../database/sql';
+import { BEFORE_FIRST_ROW, PAGE_SIZE } from '../../database/sql';
 import { useCore } from '../useCore';
 
 // A hidden screen is not subscribed, so it reads again when it is shown and not on every swing.
@@ -21,8 +21,8 @@ export function usePagedQuery(queryKey, selectPage) {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => database.read((db) => selectPage(db, pageParam)),
-    initialPageParam: FIRST_CURSOR,
-    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1).number : null),
+    initialPageParam: BEFORE_FIRST_ROW,
+    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1) : null),
     select: ({ pages }) => pages.flat(),
     subscribed: useIsFocused(),
   });

@@ -3,4 +3,4 @@ import { selectReplayPage } from '../../database/replays.sql';
 import { usePagedQuery } from './useDatabaseQuery';
 
 export const useReplaysQuery = (filter) =>
-  usePagedQuery(KEYS.replays(filter), (db, cursor) => selectReplayPage(db, cursor, filter));
+  usePagedQuery(KEYS.replays(filter), (db, after) => selectReplayPage(db, after, filter));

@@ -11,10 +11,8 @@ import { Tag } from '../../components/Tag';
 import { TabTitle } from '../../components/TopBar';
 import { ROUTES } from '../../constants/routes.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
-import { useMissingSensor } from '../../hooks/queries/useMissingSensor';
 import { useAccess, useIsAwaitingRenewal } from '../../hooks/useAccess';
-import { useFirstGuide } from '../../hooks/useFirstGuide';
-import { useGate } from '../../hooks/useGate';
+import { useSessionStart } from '../../hooks/useSessionStart';
 import { useSettings } from '../../hooks/useSettings';
 import { styles } from '../../styles/home.styles';
 
@@ -22,20 +20,13 @@ export function HomeScreen({ navigation }) {
   const { settings, change } = useSettings();
   const access = useAccess();
   const isAwaitingRenewal = useIsAwaitingRenewal();
-  const missingSensor = useMissingSensor();
-  const gate = useGate();
-  const { afterGuide, guideProps } = useFirstGuide();
+  const { start, missingSensor, guideProps } = useSessionStart();
 
   const modeProps = (feature, route, params) => ({
     disabled: Boolean(missingSensor),
     isLocked: !access[feature] && !isAwaitingRenewal,
-    onPress: () => gate(feature, () => afterGuide(() => start(route, params))),
+    onPress: () => start(feature, () => navigation.navigate(route, params)),
   });
-
-  // Two fingers on two modes must not start two sessions.
-  function start(route, params) {
-    if (navigation.isFocused()) navigation.navigate(route, params);
-  }
 
   return (
     <Screen isTab>

@@ -16,17 +16,16 @@ import { useSession } from '../../hooks/useSession';
 import { isCountingDown, isRunning } from '../../reducers/run.reducer';
 import { captureMode } from '../../session/modes/captureMode';
 
-export function CaptureScreen({ navigation }) {
-  const { session, live } = useSession(captureMode);
+export function CaptureScreen({ route, navigation }) {
+  const { session, live } = useSession((settings) => captureMode(settings, route.params));
   const { run, savedReplayId } = live;
 
   useBackGuard(session, isRunning(run) ? session.stop : null);
 
   useEffect(() => {
-    // The replay that spends the demo keeps its numbers until it is closed.
-    if (savedReplayId) {
-      navigation.replace(ROUTES.viewer, { id: savedReplayId, keepsSpeeds: session.showsSpeeds });
-    }
+    if (!savedReplayId) return;
+    const { beganWithSpeeds } = session;
+    navigation.replace(ROUTES.viewer, { id: savedReplayId, isJustCaptured: true, beganWithSpeeds });
   }, [navigation, savedReplayId, session]);
 
   if (run.phase === PHASES.finished) {

@@ -7,10 +7,12 @@ import { Screen } from '../../components/Screen';
 import { SportIcon } from '../../components/SportIcon';
 import { PastSessionSheet, sessionTitleOf } from '../../components/Stats/PastSessionSheet';
 import { TopBar } from '../../components/TopBar';
-import { countOf, formatMoment } from '../../helpers/format.helper';
+import { countOf } from '../../helpers/format.helper';
 import { useSessionsQuery } from '../../hooks/queries/useSessionsQuery';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 
 export function HistoryScreen() {
+  const { formatMoment } = useTimeFormat();
   const [openSession, setOpenSession] = useState(null);
 
   return (

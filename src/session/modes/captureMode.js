@@ -10,9 +10,9 @@ const EFFECTS = {
 };
 
 /** Shot Analysis: takes one stroke, and saves it as a swing and as a replay. */
-export const captureMode = ({ picks, sport }) => ({
+export const captureMode = ({ picks, sport }, { startsAtOnce = false } = {}) => ({
   kind: 'analysis',
-  waitsForStart: true,
+  waitsForStart: !startsAtOnce,
   initialRun: initialCaptureRun(picks[sport]),
   reducer: captureReducer,
   pickAt: capturePickAt,

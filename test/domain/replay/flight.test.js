@@ -1,32 +1,46 @@
+import { max } from 'd3-array';
 import * as fc from 'fast-check';
-import { MathUtils, Vector3 } from 'three';
-import { createArmModel } from '../../../src/domain/replay/armModel';
+import { MathUtils } from 'three';
+import { SHAPES } from '../../../dev/motion/shapes';
+import { dink, volley, whip } from '../../../dev/motion/strokes';
 import { flyToFloor, launch } from '../../../src/domain/replay/ballPhysics';
 import { BALLS, COURTS, netHeightAt } from '../../../src/domain/replay/courts';
-import { flightOf } from '../../../src/domain/replay/flight';
-import { HANDS, SPORT_IDS, SPORTS, STROKES, strokesIn } from '../../../src/domain/sports';
+import { replayModelOf } from '../../../src/domain/replay/replayModel';
+import { GROUNDSTROKES, HANDS, SPORT_IDS, STROKES, strokesIn } from '../../../src/domain/sports';
+import { SPINS } from '../../../src/domain/swing/measures';
+import { modelOf, replayOf } from '../../support/replays';
 
-const direction = fc
-  .tuple(fc.integer({ min: 0, max: 180 }), fc.integer({ min: 0, max: 359 }))
-  .map((angles) => new Vector3().setFromSphericalCoords(1, ...angles.map(MathUtils.degToRad)));
+const MOTIONS = [...Object.keys(SHAPES).map((shape) => whip(shape)), volley(), dink(1)].map(
+  (motion) => replayOf(motion),
+);
 
-/** Checks flights for either hand, at any speed, with the racket pointing anywhere at contact. */
+/** Checks flights from any motion, as a replay's stroke can be corrected to any other. */
 function forAnyFlight(sport, stroke, check) {
+  const anyFields = fc.record({
+    hand: fc.constantFrom(...HANDS),
+    ballSpeedMps: fc.integer({ min: 1, max: 70 }),
+    spin: fc.constantFrom(null, ...(GROUNDSTROKES.includes(stroke) ? SPINS : [])),
+  });
+
   fc.assert(
-    fc.property(
-      fc.constantFrom(...HANDS),
-      fc.integer({ min: 1, max: 70 }),
-      direction,
-      (hand, ballSpeedMps, shaft) => {
-        const from = createArmModel({ sport, stroke, hand }, shaft)
-          .poseAt(2)
-          .hand.addScaledVector(shaft, SPORTS[sport].sweetSpotM);
-        check(flightOf({ sport, stroke, ballSpeedMps, from }), from);
-      },
-    ),
-    { numRuns: 40 },
+    fc.property(fc.constantFrom(...MOTIONS.keys()), anyFields, (index, fields) => {
+      const { flight } = replayModelOf(
+        { ...MOTIONS[index], ...fields, sport, stroke },
+        MOTIONS[index].blob,
+      );
+      check(flight, flight.steps[0]);
+    }),
+    { numRuns: 60 },
   );
 }
+
+test('a topspin ball flies higher than a slice at the same speed', () => {
+  const [topspinM, sliceM] = ['topspin', 'slice'].map((spin) =>
+    max(modelOf(whip(), { spin }).flight.steps, ({ y }) => y),
+  );
+
+  expect(topspinM).toBeGreaterThan(sliceM + 0.3);
+});
 
 describe.each(SPORT_IDS)('in %s', (sport) => {
   const court = COURTS[sport];

@@ -5,8 +5,9 @@ import { openDatabase } from '../../../src/database/connection';
 import { insertReplay } from '../../../src/database/replays.sql';
 import { PAGE_SIZE } from '../../../src/database/sql';
 import { range } from '../../../src/domain/math';
+import { GROUNDSTROKES } from '../../../src/domain/sports';
 import { openApp, setUpPhone, wait } from '../../support/app';
-import { openTab, tap } from '../../support/player';
+import { find, openTab, tap } from '../../support/player';
 import { replayOf } from '../../support/replays';
 
 async function openListOf(count) {
@@ -15,7 +16,12 @@ async function openListOf(count) {
   const database = await openDatabase(phone.sqlite);
   for (const index of range(count)) {
     await database.write((db) =>
-      insertReplay(db, { ...replay, id: `${index}`, name: `Replay ${index + 1}` }),
+      insertReplay(db, {
+        ...replay,
+        stroke: GROUNDSTROKES[index % 2],
+        id: `${index}`,
+        name: `Replay ${index + 1}`,
+      }),
     );
   }
   await openApp(phone);
@@ -35,6 +41,22 @@ test('the starred filter shows only starred replays', async () => {
   await tap('Star Replay 2');
   await tap('Starred');
   expect(namesShown()).toEqual(['Replay 2']);
+});
+
+test('the stroke filter shows only that stroke', async () => {
+  await openListOf(3);
+
+  await tap('Forehand');
+
+  expect(namesShown()).toEqual(['Replay 3', 'Replay 1']);
+});
+
+test('the empty list leads to a capture', async () => {
+  await openListOf(0);
+
+  await tap('Record one now');
+
+  expect(find('Record a stroke')).toBeVisible();
 });
 
 test('the list reads no blobs', async () => {

@@ -17,7 +17,7 @@ test('a saturated stroke keeps its "≥" in the viewer and the list', async () =
 
   await tap('Back');
   await openTab('Replays');
-  expect(find('10 Mar 2027 · ≥ 93 km/h')).toBeVisible();
+  expect(find('Flat · ≥ 93 km/h 10 Mar 2027, 10:00')).toBeVisible();
 });
 
 test('the replay that ends the demo keeps its numbers only until it is closed', async () => {

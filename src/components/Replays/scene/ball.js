@@ -6,22 +6,37 @@ import {
   RingGeometry,
   SphereGeometry,
 } from 'three';
-import { clamp } from '../../../domain/math';
-import { BALL_STEP_MS } from '../../../domain/replay/ballPhysics';
+import { between, valueAt } from '../../../domain/motion/series';
+import { lengthOf, minus, mixed, UP } from '../../../domain/motion/vector';
+import { TOSS_MS } from '../../../domain/replay/body';
 import { BALLS } from '../../../domain/replay/courts';
+import { poseAtTime } from '../../../domain/replay/replayModel';
 import { colors } from '../../../theme/colors';
-import { groupOf, meshOf, seeThrough } from './parts';
+import { groupOf, meshOf, named, seeThrough } from './parts';
 
 const STEPS_PER_DOT = 3;
 // At its true size the ball would vanish across the court, so it grows as it leaves the player.
 const GROWTH_PER_M = 0.22;
 
-export function buildBall({ sport, flight, contact, contactPoint }) {
+const TOSS_ARC_M = 0.6;
+
+/** Where a served ball is before contact: in the free hand, and then in the air. */
+function tossAt(model, sinceContactMs) {
+  const heldMs = model.contact.tMs + Math.min(sinceContactMs, TOSS_MS.lets);
+  const share = Math.max(0, 1 - sinceContactMs / TOSS_MS.lets);
+  return poseAtTime(model, heldMs)
+    .freeHand.lerp(model.contactPoint, share)
+    .addScaledVector(UP, 4 * TOSS_ARC_M * share * (1 - share))
+    .add(model.stance);
+}
+
+export function buildBall(model) {
+  const { sport, flight, contact } = model;
   const radiusAt = (step) =>
-    BALLS[sport].radiusM * (1 + GROWTH_PER_M * contactPoint.distanceTo(step));
+    BALLS[sport].radiusM * (1 + GROWTH_PER_M * lengthOf(minus(step, flight.steps[0])));
   const sphere = new SphereGeometry(1, 12, 8);
   const material = new MeshBasicMaterial({ color: colors.ball });
-  const ball = new Mesh(sphere, material);
+  const ball = named('ball', new Mesh(sphere, material));
 
   const dots = flight.steps.filter((_, index) => index % STEPS_PER_DOT === 0);
   const trail = new InstancedMesh(sphere, material.clone(), dots.length);
@@ -44,14 +59,13 @@ export function buildBall({ sport, flight, contact, contactPoint }) {
   if (glassBounce) marks.push(ring().translate(glassBounce.x, glassBounce.y, glassBounce.z));
 
   function show(tMs) {
-    const position = clamp((tMs - contact.tMs) / BALL_STEP_MS, 0, flight.steps.length - 1);
-    ball.position.lerpVectors(
-      flight.steps[Math.floor(position)],
-      flight.steps[Math.ceil(position)],
-      position % 1,
+    const sinceContactMs = tMs - contact.tMs;
+    const isTossed = model.build.tosses && sinceContactMs < 0;
+    ball.position.copy(
+      isTossed ? tossAt(model, sinceContactMs) : valueAt(flight.steps, sinceContactMs, mixed),
     );
     ball.scale.setScalar(radiusAt(ball.position));
-    trail.count = Math.ceil(position / STEPS_PER_DOT);
+    trail.count = between(dots, 0, sinceContactMs).length;
   }
 
   return { object: groupOf(ball, trail, meshOf(marks, seeThrough(colors.ball, 0.7))), show };

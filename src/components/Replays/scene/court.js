@@ -8,6 +8,7 @@ import {
   groupOf,
   linesOf,
   meshOf,
+  named,
   rodBetween,
   seeThrough,
   solid,
@@ -21,13 +22,13 @@ const patch = ({ x = 0, z = 0, width, length }) =>
 
 // A phone's 16-bit depth buffer cannot tell layers of paint apart, so they are drawn in order.
 const paintInOrder = (layers) =>
-  layers.map(([patches, color], index) => {
+  layers.map(([name, patches, color], index) => {
     const mesh = meshOf(
       patches,
       new MeshBasicMaterial({ color, depthWrite: false, depthTest: false }),
     );
     mesh.renderOrder = index - layers.length;
-    return mesh;
+    return named(name, mesh);
   });
 
 function linePatches({ halfLength, halfWidth, outerHalfWidth, crossLine, centreLine }) {
@@ -48,13 +49,17 @@ function buildFloor(sport) {
   const court = COURTS[sport];
   const [width, length] = [2 * court.outerHalfWidth, 2 * court.halfLength];
   const shaded = (share) => new Color(colors.court[sport]).lerp(new Color(colors.charcoal), share);
-  const kitchen = [[patch({ width, length: 2 * court.crossLine })], shaded(0.72)];
+  const kitchen = ['kitchen', [patch({ width, length: 2 * court.crossLine })], shaded(0.72)];
 
   return paintInOrder([
-    [[patch({ width: width + RUN_OFF_M, length: length + 2 * RUN_OFF_M })], shaded(0.88)],
-    [[patch({ width, length })], shaded(0.45)],
+    [
+      'run-off',
+      [patch({ width: width + RUN_OFF_M, length: length + 2 * RUN_OFF_M })],
+      shaded(0.88),
+    ],
+    ['court', [patch({ width, length })], shaded(0.45)],
     ...(sport === 'pickleball' ? [kitchen] : []),
-    [linePatches(court), colors.white],
+    ['lines', linePatches(court), colors.white],
   ]);
 }
 

@@ -1,18 +1,11 @@
-import {
-  CylinderGeometry,
-  InstancedMesh,
-  Matrix4,
-  Quaternion,
-  SphereGeometry,
-  Vector3,
-} from 'three';
-import { ARM_REACH_M, mirrorOf, SHOULDER_HALF_WIDTH_M } from '../../../domain/replay/armModel';
-import { UP } from '../../../domain/replay/orientation';
+import { CylinderGeometry, InstancedMesh, Matrix4, SphereGeometry, Vector3 } from 'three';
+import { UP } from '../../../domain/motion/vector';
+import { ARM_M } from '../../../domain/replay/body';
+import { poseAtTime } from '../../../domain/replay/replayModel';
 import { colors } from '../../../theme/colors';
-import { BOTH_SIDES, groupOf, solid } from './parts';
+import { groupOf, pointingAlong, solid } from './parts';
 
-const TORSO_M = 0.5;
-const LEG_M = 0.98;
+const LEG_M = 0.92;
 const NECK_M = 0.24;
 
 /** The elbow or knee of a limb `lengthM` long, bent toward `bendsToward`. */
@@ -28,35 +21,21 @@ function jointBetween(from, to, lengthM, bendsToward) {
 }
 
 /** The figure's limbs, each `[from, to, radius]`, and its head. */
-function skeletonOf({ stance, hand: playingHand }, { shoulder, hand }) {
-  const neck = stance.clone().setY(shoulder.y);
+function skeletonOf({ hand, shoulder, neck, hips, facing, feet, freeHand }) {
+  const down = new Vector3(0, -1, 0);
   const across = shoulder.clone().sub(neck);
-  const facing = UP.clone().cross(across).setLength(mirrorOf(playingHand));
-  const down = UP.clone().negate();
-
-  const hips = neck.clone().addScaledVector(down, TORSO_M).addScaledVector(facing, -0.08);
-  const elbow = jointBetween(shoulder, hand, ARM_REACH_M, across.clone().normalize().add(down));
   const freeShoulder = neck.clone().sub(across);
-  const freeHand = freeShoulder.clone().addScaledVector(facing, 0.28).addScaledVector(down, 0.36);
+  const elbow = jointBetween(shoulder, hand, ARM_M, across.clone().normalize().add(down));
   const freeElbow = jointBetween(
     freeShoulder,
     freeHand,
-    0.58,
+    0.9 * ARM_M,
     down.clone().sub(across).sub(facing),
   );
 
-  // The feet turn half as far as the shoulders, and leave the floor when the body stretches.
-  const feetAcross = across
-    .clone()
-    .add(new Vector3(mirrorOf(playingHand) * SHOULDER_HALF_WIDTH_M, 0, 0))
-    .normalize();
-  const legs = BOTH_SIDES.flatMap((side) => {
-    const hip = hips.clone().addScaledVector(feetAcross, side * 0.07);
-    const foot = stance
-      .clone()
-      .addScaledVector(feetAcross, side * 0.3)
-      .setY(Math.max(0.05, hips.y - 0.95));
-    const knee = jointBetween(hip, foot, LEG_M - 0.06, facing);
+  const legs = feet.flatMap((foot) => {
+    const hip = hips.clone().lerp(foot, 0.22).setY(hips.y);
+    const knee = jointBetween(hip, foot, LEG_M, facing);
     return [
       [hip, knee, 0.068],
       [knee, foot, 0.052],
@@ -80,8 +59,8 @@ function skeletonOf({ stance, hand: playingHand }, { shoulder, hand }) {
 
 /** A mannequin of rods and balls, which takes two draw calls. */
 export function buildFigure(model) {
-  const limbCount = skeletonOf(model, model.contact).limbs.length;
-  const material = solid(colors.silver);
+  const limbCount = skeletonOf(poseAtTime(model, 0)).limbs.length;
+  const material = solid(colors.line);
   const rods = new InstancedMesh(
     new CylinderGeometry(1, 1, 1, 14, 1, true).translate(0, 0.5, 0),
     material,
@@ -95,14 +74,11 @@ export function buildFigure(model) {
   const ballAt = (point, radius) => matrix.makeScale(radius, radius, radius).setPosition(point);
 
   function show(pose) {
-    const { head, limbs } = skeletonOf(model, pose);
+    const { head, limbs } = skeletonOf(pose);
     limbs.forEach(([from, to, radius], index) => {
       const along = to.clone().sub(from);
       const size = new Vector3(radius, along.length(), radius);
-      rods.setMatrixAt(
-        index,
-        matrix.compose(from, new Quaternion().setFromUnitVectors(UP, along.normalize()), size),
-      );
+      rods.setMatrixAt(index, matrix.compose(from, pointingAlong(along), size));
       balls.setMatrixAt(2 * index, ballAt(from, radius));
       balls.setMatrixAt(2 * index + 1, ballAt(to, radius));
     });

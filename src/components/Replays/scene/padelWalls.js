@@ -1,7 +1,7 @@
 import { PlaneGeometry } from 'three';
 import { lerp } from '../../../domain/math';
 import { colors } from '../../../theme/colors';
-import { BOTH_SIDES, evenSteps, linesOf, meshOf, seeThrough } from './parts';
+import { BOTH_SIDES, evenSteps, linesOf, meshOf, named, seeThrough } from './parts';
 
 const GLASS_COLOR = '#A8DCFF';
 const WIRE_GAP_M = 0.25;
@@ -62,7 +62,7 @@ export function buildPadelWalls(court) {
   const mesh = quarters.flatMap((quarter) => quarter.mesh);
 
   return [
-    meshOf(glass.map(paneOf), seeThrough(GLASS_COLOR, 0.16)),
+    named('glass', meshOf(glass.map(paneOf), seeThrough(GLASS_COLOR, 0.16))),
     linesOf(
       glass.flatMap((wall) => gridOf(wall, Infinity)),
       GLASS_COLOR,

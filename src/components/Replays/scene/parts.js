@@ -14,7 +14,7 @@ import {
 } from 'three';
 import { mergeGeometries } from 'three/addons/utils/BufferGeometryUtils.js';
 import { lerp, range } from '../../../domain/math';
-import { UP } from '../../../domain/replay/orientation';
+import { uprightFrom } from '../../../domain/motion/rotation';
 
 export const groupOf = (...objects) => new Group().add(...objects);
 
@@ -47,12 +47,15 @@ export function linesOf(pairs, color, opacity) {
   );
 }
 
+/** The rotation that points an upright shape along `direction`. */
+export const pointingAlong = (direction) => new Quaternion().copy(uprightFrom(direction)).invert();
+
 /** A rod between two [x, y, z] points. */
 export function rodBetween(from, to, radius) {
   const along = new Vector3(...to).sub(new Vector3(...from));
   return new CylinderGeometry(radius, radius, along.length(), 8)
     .translate(0, along.length() / 2, 0)
-    .applyQuaternion(new Quaternion().setFromUnitVectors(UP, along.normalize()))
+    .applyQuaternion(pointingAlong(along))
     .translate(...from);
 }
 
@@ -69,3 +72,5 @@ export function placeAtPose(object, pose) {
   object.quaternion.copy(pose.orientation);
   return object;
 }
+
+export const named = (name, object) => Object.assign(object, { name });

@@ -53,10 +53,10 @@ function rimGeometryOf(sport, radius) {
   return new TubeGeometry(new CatmullRomCurve3(points, true), 48, radius, 6, true);
 }
 
-export const outlineGeometryOf = (sport) =>
+export const outlineGeometryOf = (sport, radius = 0.004) =>
   mergeGeometries([
-    rimGeometryOf(sport, 0.004),
-    rodBetween([0, 0, 0], [0, SPORTS[sport].sweetSpotM - 0.16, 0], 0.004),
+    rimGeometryOf(sport, radius),
+    rodBetween([0, 0, 0], [0, SPORTS[sport].sweetSpotM - 0.16, 0], radius),
   ]);
 
 const gripUpTo = (topM) =>

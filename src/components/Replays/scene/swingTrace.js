@@ -8,45 +8,52 @@ import {
   Mesh,
   MeshBasicMaterial,
   OctahedronGeometry,
-  Quaternion,
-  SphereGeometry,
   TorusGeometry,
   Vector3,
 } from 'three';
 import { range } from '../../../domain/math';
-import { UP } from '../../../domain/replay/orientation';
+import { lengthOf } from '../../../domain/motion/vector';
 import { pointOnRacket } from '../../../domain/replay/replayModel';
 import { SPORTS } from '../../../domain/sports';
 import { colors } from '../../../theme/colors';
-import { BOTH_SIDES, groupOf, meshOf, placeAtPose, rodBetween, seeThrough, solid } from './parts';
+import { colorOfSpeed } from '../speedScale';
+import {
+  BOTH_SIDES,
+  groupOf,
+  meshOf,
+  named,
+  placeAtPose,
+  pointingAlong,
+  rodBetween,
+  seeThrough,
+  solid,
+} from './parts';
 import { faceGeometryOf, outlineGeometryOf } from './racket';
 
 const GHOST_EVERY_MS = 40;
 const RIBBON_HALF_WIDTH_M = 0.13;
-const CONTACT_ZONE_RADIUS_M = 0.24;
+const RING = { radiusM: 0.27, dashes: 10 };
 
-/** Blue where the stroke is slowest, and red where it is fastest. */
-function colorOfSpeed(share) {
-  const position = share * (colors.speedScale.length - 1);
-  const [from, to] = [Math.floor(position), Math.ceil(position)].map(
-    (index) => new Color(colors.speedScale[index]),
-  );
-  return from.lerp(to, position % 1);
-}
-
-function buildRibbon({ sport, swingPoses }) {
+/** The strip that the racket's head swept. `colorOf` takes its rate of turn. */
+export function buildRibbon({ sport, swingPoses }, colorOf, opacity) {
   const edgesOf = (pose) =>
     BOTH_SIDES.flatMap((side) =>
       pointOnRacket(pose, SPORTS[sport].sweetSpotM + side * RIBBON_HALF_WIDTH_M).toArray(),
     );
-  const colorsOf = (pose) => BOTH_SIDES.flatMap(() => colorOfSpeed(pose.speedShare).toArray());
+  function colorsOf(pose) {
+    const rgb = new Color(colorOf(lengthOf(pose.turn))).toArray();
+    return [...rgb, ...rgb];
+  }
   const quadAt = (index) => [0, 1, 2, 1, 3, 2].map((corner) => 2 * index + corner);
 
   const geometry = new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(swingPoses.flatMap(edgesOf), 3))
     .setAttribute('color', new Float32BufferAttribute(swingPoses.flatMap(colorsOf), 3))
     .setIndex(range(swingPoses.length - 1).flatMap(quadAt));
-  return new Mesh(geometry, seeThrough(colors.white, 0.8, { vertexColors: true }));
+  return named(
+    'ribbon',
+    new Mesh(geometry, seeThrough(colors.white, opacity, { vertexColors: true })),
+  );
 }
 
 function buildGhosts({ sport, swingPoses, contact }) {
@@ -65,7 +72,7 @@ function buildGhosts({ sport, swingPoses, contact }) {
 
 /** The string face at contact, with an arrow for where it points. */
 function buildContactFace({ sport, contact, contactPoint, face }) {
-  const pointing = new Quaternion().setFromUnitVectors(UP, face);
+  const pointing = pointingAlong(face);
   const arrow = [
     rodBetween([0, 0, 0], [0, 0.32, 0], 0.007),
     new ConeGeometry(0.025, 0.08, 10).translate(0, 0.36, 0),
@@ -77,26 +84,28 @@ function buildContactFace({ sport, contact, contactPoint, face }) {
   ];
 }
 
-function buildPeakMarker({ sport, contact }) {
-  const marker = new Mesh(new OctahedronGeometry(0.05), solid(colors.speedScale.at(-1)));
-  marker.position.copy(pointOnRacket(contact, SPORTS[sport].sweetSpotM + 0.27));
-  return marker;
+function buildPeakMarker({ sport, peak }) {
+  const marker = new Mesh(new OctahedronGeometry(0.05), solid(colors.white));
+  marker.position.copy(pointOnRacket(peak, SPORTS[sport].sweetSpotM + 0.27));
+  return named('peak', marker);
 }
 
-function buildContactZone({ contactZone }) {
-  const zone = groupOf(
-    new Mesh(new SphereGeometry(CONTACT_ZONE_RADIUS_M, 24, 16), seeThrough(colors.white, 0.07)),
-    new Mesh(new TorusGeometry(CONTACT_ZONE_RADIUS_M, 0.005, 6, 48), seeThrough(colors.white, 0.9)),
+// Dashed and pink, so that it is not taken for one of the ghost rackets.
+function buildContactRing({ contactPoint }) {
+  const stepRad = (2 * Math.PI) / RING.dashes;
+  const dashes = range(RING.dashes).map((index) =>
+    new TorusGeometry(RING.radiusM, 0.013, 5, 3, 0.55 * stepRad).rotateZ(index * stepRad),
   );
-  zone.position.copy(contactZone);
-  return zone;
+  const ring = meshOf(dashes, new MeshBasicMaterial({ color: colors.guide }));
+  ring.position.copy(contactPoint);
+  return ring;
 }
 
 export const buildSwingTrace = (model) =>
   groupOf(
-    buildRibbon(model),
+    buildRibbon(model, colorOfSpeed, 0.8),
     buildGhosts(model),
     ...buildContactFace(model),
     buildPeakMarker(model),
-    buildContactZone(model),
+    buildContactRing(model),
   );

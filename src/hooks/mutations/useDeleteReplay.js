@@ -1,0 +1,4 @@
+import { deleteReplay } from '../../database/replays.sql';
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export const useDeleteReplay = () => useDatabaseMutation(deleteReplay);

@@ -1,0 +1,4 @@
+import { deleteWorkout } from '../../database/workouts.sql';
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export const useDeleteWorkout = () => useDatabaseMutation(deleteWorkout);
