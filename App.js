@@ -2,9 +2,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
-import { NoticeBar } from './src/components/NoticeBar';
 import { RootStack } from './src/navigation/RootStack';
 import { CoreProvider } from './src/providers/CoreProvider';
+import { NoticeHost } from './src/providers/NoticeHost';
 import { OverlayHost } from './src/providers/OverlayHost';
 import { QueryProvider } from './src/providers/QueryProvider';
 import { Upkeep } from './src/providers/Upkeep';
@@ -19,10 +19,11 @@ export default function App({ services }) {
           <CrashBoundary onError={services.crashReports.report} Fallback={CrashScreen}>
             <CoreProvider services={services}>
               <QueryProvider>
-                <OverlayHost>
-                  <RootStack />
-                </OverlayHost>
-                <NoticeBar />
+                <NoticeHost>
+                  <OverlayHost>
+                    <RootStack />
+                  </OverlayHost>
+                </NoticeHost>
                 <Upkeep />
               </QueryProvider>
             </CoreProvider>

@@ -8,7 +8,7 @@ const LAYERS = [
   ['screens'],
   ['components', 'styles'],
   ['hooks'],
-  ['session'],
+  ['session', 'backup'],
   ['stores', 'reducers'],
   ['database', 'storage'],
   ['helpers', 'constants', 'theme'],

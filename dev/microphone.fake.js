@@ -6,11 +6,11 @@ const CLAP_MS = 150;
 /** A recorder that hears one clap, with the files that it writes. `uriOf` names each file. */
 export function createFakeMicrophone(uriOf = (name) => `file:///${name}`) {
   const room = { isPermitted: true, isBroken: false, clapAtMs: 600 };
-  const files = new Set();
+  const files = new Map();
   let takes = 0;
 
-  function write(name) {
-    files.add(uriOf(name));
+  function write(name, bytes = new TextEncoder().encode(name)) {
+    files.set(uriOf(name), bytes);
     return uriOf(name);
   }
 
@@ -44,7 +44,11 @@ export function createFakeMicrophone(uriOf = (name) => `file:///${name}`) {
         write(`documents/${fileName}`);
         return fileName;
       },
-      uriOf: (fileName) => [...files].find((uri) => uri === uriOf(`documents/${fileName}`)) ?? null,
+      uriOf: (fileName) =>
+        [...files.keys()].find((uri) => uri === uriOf(`documents/${fileName}`)) ?? null,
+      read: async (fileName) => files.get(uriOf(`documents/${fileName}`)),
+      write: (fileName, bytes) => write(`documents/${fileName}`, bytes),
+      removeAll: () => files.clear(),
       remove: (uri) => files.delete(uri),
     },
   };

@@ -1,75 +1,91 @@
-import { addPractice, markWorkoutFinished } from '../src/database/sessions.sql';
-import { insertSwing } from '../src/database/swings.sql';
-import { range } from '../src/domain/math';
+import { markWorkoutFinished } from '../src/database/sessions.sql';
+import { saveSwings } from '../src/database/swings.sql';
+import { lerp, range } from '../src/domain/math';
 import { addDays, dateOf, momentOf } from '../src/domain/progress/dates';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
-import { SPORT_IDS, strokesIn } from '../src/domain/sports';
-import { ballSpeedOf, headSpeedOf, hitAngVelOf, isClipped } from '../src/domain/swing/speed';
+import { overheadIn, SPORT_IDS, strokesIn } from '../src/domain/sports';
+import { headSpeedOf, hitAngVelOf, isClipped } from '../src/domain/swing/speed';
+import { swingOf } from '../src/domain/swing/swing';
 import { BUILT_IN_WORKOUTS } from '../src/domain/workout/builtInWorkouts';
+import { COMMON_RANGE_RAD_S } from './motion/motion';
 import { seededRandom } from './seededRandom';
 
 const SECONDS_PER_SWING = 4;
-const RANGE_RAD_S = 34.9;
-const STROKE_MIX = [
-  'forehand',
-  'forehand',
-  'forehand',
-  'backhand',
-  'backhand',
-  'serve',
-  ...strokesIn('tennis'),
-];
+const STROKE_MIX = ['forehand', 'forehand', 'forehand', 'backhand', 'backhand', 'serve'];
+// Each stroke's usual turn in rad/s, on the first day and on the last.
+const PACES = {
+  forehand: [12, 22],
+  backhand: [11, 18],
+  serve: [15, 24],
+  overhead: [15, 22],
+  volley: [9, 11],
+  dink: [4, 4],
+};
 
+/** A swing as the session would make it. `name` is what it measured as. */
 export function sampleSwing({
   id = 'swing',
   at,
   sport = 'tennis',
   stroke = 'forehand',
   peakAngVel = 20,
+  pathDeg = 10,
+  faceDeg = 0,
+  ...fields
 }) {
-  const headSpeedMps = headSpeedOf(peakAngVel, sport);
-  return {
-    id,
-    sport,
-    stroke,
-    at,
-    date: dateOf(at),
+  const isHit = peakAngVel >= hitAngVelOf({ ...DEFAULT_SETTINGS, sport });
+  const burst = {
     peakAngVel,
-    headSpeedMps,
-    ballSpeedMps: ballSpeedOf(headSpeedMps, sport),
-    saturated: isClipped(peakAngVel, RANGE_RAD_S),
-    hit: peakAngVel >= hitAngVelOf({ ...DEFAULT_SETTINGS, sport }),
+    saturated: isClipped(peakAngVel, COMMON_RANGE_RAD_S),
+    soundMs: isHit ? 0 : null,
+  };
+  const name = { backhand: 'backhand', [overheadIn(sport)]: 'overhead' }[stroke] ?? 'forehand';
+
+  return {
+    ...swingOf({ burst, measures: { name, pathDeg, faceDeg } }, { id, sport, pick: stroke, at }),
+    ...fields,
   };
 }
 
-/** Adds the practice of an improving player to the `days` before today, through the app's own SQL. */
+/** Adds the practice of a player who gains speed, steadiness and topspin over the `days` before today. */
 export async function addSampleHistory(db, { clock, ids }, days) {
   const random = seededRandom(20_270);
   const pick = (choices) => choices[Math.floor(random() * choices.length)];
+  const wobble = (size) => size * (random() + random() - 1);
 
   for (let back = days; back > 0; back -= 1) {
     if (back > 5 && random() < 0.35) continue;
-    const date = addDays(dateOf(clock.now()), -back);
+    const progress = (1 - back / days) ** 2;
     const sport = pick(['tennis', 'tennis', 'tennis', ...SPORT_IDS]);
     const kind = pick(['free', 'free', 'rally', 'workout']);
-    const workout =
-      kind === 'workout' ? pick(BUILT_IN_WORKOUTS.filter((each) => each.sport === sport)) : null;
-    const session = { id: ids.next(), kind, workout, startedAt: momentOf(date, '17:30') };
-    const count = 12 + Math.floor(random() * 45);
+    const session = {
+      id: ids.next(),
+      kind,
+      workout:
+        kind === 'workout' ? pick(BUILT_IN_WORKOUTS.filter((each) => each.sport === sport)) : null,
+      startedAt: momentOf(addDays(dateOf(clock.now()), -back), '17:30'),
+      hitSpeedMps: headSpeedOf(hitAngVelOf({ ...DEFAULT_SETTINGS, sport }), sport),
+    };
 
-    for (const index of range(count)) {
-      const at = session.startedAt + index * SECONDS_PER_SWING * 1000;
-      const peakAngVel = 12 + 4 * (1 - back / days) + random() * (4 + count / 8);
-      const swing = sampleSwing({
+    const swings = range(24 + Math.floor(random() * 30)).map((index) => {
+      const stroke = pick([...STROKE_MIX, ...strokesIn(sport)]);
+      return sampleSwing({
         id: ids.next(),
-        at,
+        at: session.startedAt + index * SECONDS_PER_SWING * 1000,
         sport,
-        stroke: pick(STROKE_MIX),
-        peakAngVel,
+        stroke,
+        peakAngVel: lerp(...PACES[stroke], progress) * (1 + wobble(lerp(0.3, 0.15, progress))),
+        pathDeg: lerp(0, 28, progress) + wobble(30),
+        faceDeg: lerp(12, -6, progress) + wobble(15),
       });
-      await insertSwing(db, { session, swing, goal: DEFAULT_SETTINGS.goalSwings });
-    }
-    await addPractice(db, { sessionId: session.id, date, seconds: count * SECONDS_PER_SWING });
-    if (workout) await markWorkoutFinished(db, { sessionId: session.id, date });
+    });
+
+    await saveSwings(db, {
+      session,
+      swings,
+      goal: DEFAULT_SETTINGS.goalSwings,
+      seconds: swings.length * SECONDS_PER_SWING,
+    });
+    if (session.workout && random() < 0.8) await markWorkoutFinished(db, session.id);
   }
 }

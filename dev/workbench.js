@@ -7,6 +7,7 @@ import { settingsSchema } from '../src/domain/settings';
 import { createSavedObject } from '../src/storage/savedObject';
 import { createFakeReminders } from '../test/reminders.fake';
 import { createFakeBilling } from './billing.fake';
+import { createBrowserFiles } from './browserFiles';
 import { createFakeMicrophone } from './microphone.fake';
 import { createFakeMotionSensors } from './motionSensors.fake';
 import { addSampleHistory } from './sampleHistory';
@@ -14,13 +15,14 @@ import { addSampleHistory } from './sampleHistory';
 const STORE_MODE_KEY = 'dev.storeMode';
 const SAMPLE_HISTORY_DAYS = 150;
 
-function browserStandIns(clock, sensors) {
+function browserStandIns({ clock, sqlite }, sensors) {
   const takeUri = Asset.fromModule(SOUND_ASSETS['arcade-hard']).uri;
   const microphone = createFakeMicrophone((name) => `${takeUri}#${name}`);
   // The file that stands in for a take has no silence before its sound.
   microphone.room.clapAtMs = 0;
 
   return {
+    ...createBrowserFiles(sqlite),
     accelerometer: sensors.accelerometer,
     gyroscope: sensors.gyroscope,
     keepAwake: { hold() {}, release() {} },
@@ -39,7 +41,7 @@ export function createWorkbench(real) {
   const { clock, storage } = real;
   const billing = createFakeBilling(clock);
   const sensors = Platform.OS === 'web' ? createFakeMotionSensors(clock) : null;
-  const services = { ...real, billing, ...(sensors && browserStandIns(clock, sensors)) };
+  const services = { ...real, billing, ...(sensors && browserStandIns(real, sensors)) };
 
   return {
     services,

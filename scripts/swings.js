@@ -4,7 +4,6 @@ import { AUTO, HANDS, picksIn, SPORT_IDS } from '../src/domain/sports';
 import { LEVELS } from '../src/domain/swing/levels';
 import { countOf, formatSpeed, strokeNameOf } from '../src/helpers/format.helper';
 import { readRecording, reportingMistakes, UsageError } from './recordings/commandLine';
-import { handPathOf } from './recordings/handPath';
 import { swingsIn } from './recordings/headlessSession';
 import { printTable } from './table';
 
@@ -100,7 +99,9 @@ function printAsTable(file, swings) {
 async function printFile(file, { asJson, withPath, session }) {
   const samples = readRecording(file);
   const swings = await swingsIn(samples, session);
-  const pathOf = (swing) => handPathOf(samples, swing, { ...session, ...session.settings });
+  // Only a path needs three.js, which is slow to load.
+  const paths = withPath && (await import('./recordings/handPath'));
+  const pathOf = (swing) => paths.handPathOf(samples, swing, { ...session, ...session.settings });
 
   if (asJson) printAsJson(file, swings, withPath ? pathOf : null);
   else printAsTable(file, swings);

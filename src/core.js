@@ -1,3 +1,5 @@
+import { finishRestore } from './backup/finishRestore';
+import { FAILURES } from './constants/failures.constants';
 import { openDatabase } from './database/connection';
 import { createSaver } from './storage/saver';
 import { openAllowanceStore } from './stores/allowance.store';
@@ -7,18 +9,34 @@ import { openReminderStore } from './stores/reminder.store';
 import { openSettingsStore } from './stores/settings.store';
 import { createTimeStore } from './stores/time.store';
 
+/** A fault that comes back with every swing is still one fault. */
+function createReporter({ crashReports }) {
+  const reported = new Set();
+
+  return (error) => {
+    if (!reported.has(error.message)) crashReports.report(error);
+    reported.add(error.message);
+  };
+}
+
 /**
- * Opens all that the app runs on, free of React: `{ services, database, stores, fail, save }`.
- * It rejects if saved data cannot be read, and replaces none of it.
+ * Opens all that the app runs on, free of React: `{ services, database, stores, report, fail, save,
+ * close }`. It rejects if saved data cannot be read, and replaces none of it.
  */
-export async function openCore(services) {
-  const notice = createNoticeStore(services);
-  const { fail } = notice.getState();
-  const basics = { services, fail, save: createSaver(fail) };
+export async function openCore(services, { onDamage } = {}) {
+  await finishRestore(services);
+
+  const report = createReporter(services);
+  const notice = createNoticeStore(report);
+  const { fail, markSaved, markUnsaved, retract } = notice.getState();
+  const saver = createSaver({ onFailed: markUnsaved, onRecovered: markSaved });
+  const basics = { services, report, fail, save: saver.save };
 
   // Settings come first, as they say whether a failure in the rest may be reported.
   const settings = await openSettingsStore(basics);
-  const database = await openDatabase(services.sqlite);
+  const database = await openDatabase(services.sqlite, { onDamage });
+  database.onWrite(() => retract(FAILURES.change));
+
   const stores = {
     notice,
     settings,
@@ -28,5 +46,14 @@ export async function openCore(services) {
   };
   const reminder = await openReminderStore({ ...basics, database, stores });
 
-  return { ...basics, database, stores: { ...stores, reminder } };
+  return {
+    ...basics,
+    database,
+    stores: { ...stores, reminder },
+
+    close() {
+      saver.stop();
+      return database.whenIdle();
+    },
+  };
 }

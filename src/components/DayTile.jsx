@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { isGoalMet } from '../domain/progress/goal';
 import { countOf, formatDate } from '../helpers/format.helper';
 import { styles } from '../styles/goal.styles';
 import { colors } from '../theme';
@@ -8,14 +9,14 @@ const FILLS = { practised: colors.ballPale, met: colors.ball, doubled: colors.ba
 
 export const DAY_LEGEND = {
   Practised: FILLS.practised,
-  'Goal met': FILLS.met,
+  'Goal reached': FILLS.met,
   'Twice the goal': FILLS.doubled,
 };
 
 function fillOf(day) {
   if (!day) return colors.ground;
   if (day.swings >= 2 * day.goal) return FILLS.doubled;
-  return day.goalMet ? FILLS.met : FILLS.practised;
+  return isGoalMet(day) ? FILLS.met : FILLS.practised;
 }
 
 export function dayTextOf(date, day) {
@@ -24,9 +25,9 @@ export function dayTextOf(date, day) {
 }
 
 /** One day, shaded by how much of its goal was done. A day with no practice has no `day`. */
-export function DayTile({ day, isMarked, children }) {
+export function DayTile({ day, isToday, children }) {
   return (
-    <View style={[styles.tile, { backgroundColor: fillOf(day) }, isMarked && styles.marked]}>
+    <View style={[styles.tile, { backgroundColor: fillOf(day) }, isToday && styles.marked]}>
       <Text variant="labelMedium">{children}</Text>
     </View>
   );

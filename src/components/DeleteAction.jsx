@@ -3,7 +3,7 @@ import { Confirmation } from './Confirmation';
 import { IconAction } from './IconAction';
 
 /** A bin that asks before it deletes. */
-export function DeleteAction({ name, message, onDelete }) {
+export function DeleteAction({ name, title = `Delete “${name}”?`, message, onDelete }) {
   const [isAsking, setIsAsking] = useState(false);
 
   function confirm() {
@@ -20,7 +20,7 @@ export function DeleteAction({ name, message, onDelete }) {
       />
       {isAsking && (
         <Confirmation
-          title={`Delete “${name}”?`}
+          title={title}
           message={message}
           confirmLabel="Delete"
           onConfirm={confirm}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SPEED_LABELS, UNIT_LABELS } from '../constants/labels.constants';
-import { formatSpeedNumber } from '../helpers/format.helper';
+import { UNIT_LABELS } from '../constants/labels.constants';
+import { formatSpeedNumber, NO_FIGURE } from '../helpers/format.helper';
 import { useSettings } from '../hooks/useSettings';
 import { styles } from '../styles/display.styles';
 import { Note } from './Note';
@@ -24,14 +24,9 @@ export function Figure({ label, value, unit, variant = 'displaySmall', centered 
 }
 
 /** The ball's or the racket's speed for `swing`, or a dash while there is no swing. */
-export function SpeedFigure({
-  swing,
-  field = 'ballSpeedMps',
-  label = SPEED_LABELS[field],
-  ...props
-}) {
+export function SpeedFigure({ swing, field, label, ...props }) {
   const { units } = useSettings().settings;
-  if (!swing) return <Figure label={label} value="–" {...props} />;
+  if (!swing) return <Figure label={label} value={NO_FIGURE} {...props} />;
   return (
     <Figure
       label={label}

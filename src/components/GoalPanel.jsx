@@ -1,9 +1,8 @@
 import { Text } from 'react-native-paper';
-import { formatCount, formatSpeed } from '../helpers/format.helper';
-import { useRecordsQuery } from '../hooks/queries/useRecordsQuery';
-import { useTodaySwingsQuery } from '../hooks/queries/useTodaySwingsQuery';
-import { useAccess } from '../hooks/useAccess';
-import { useSettings } from '../hooks/useSettings';
+import { isGoalMet } from '../domain/progress/goal';
+import { formatCount } from '../helpers/format.helper';
+import { useStreakQuery } from '../hooks/queries/useStreakQuery';
+import { useTodayQuery } from '../hooks/queries/useTodayQuery';
 import { space } from '../theme';
 import { GoalRing } from './GoalRing';
 import { Note } from './Note';
@@ -12,22 +11,20 @@ import { QueryResult } from './QueryResult';
 import { Fill, Row } from './Row';
 
 export function GoalPanel() {
-  const { goalSwings: goal, sport, units } = useSettings().settings;
-  const showsSpeeds = useAccess().speeds;
-  const record = useRecordsQuery().data?.[sport];
+  const streak = useStreakQuery().data;
 
   return (
     <Panel>
-      <QueryResult query={useTodaySwingsQuery()}>
-        {(swings) => (
+      <QueryResult query={useTodayQuery()}>
+        {(day) => (
           <Row style={{ gap: space.lg }}>
-            <GoalRing swings={swings} goal={goal} />
+            <GoalRing {...day} />
             <Fill>
               <Note>Today’s goal</Note>
               <Text variant="headlineSmall">
-                {swings >= goal ? 'Ring closed!' : `${formatCount(goal - swings)} to go`}
+                {isGoalMet(day) ? 'Goal reached' : `${formatCount(day.goal - day.swings)} to go`}
               </Text>
-              {showsSpeeds && record && <Note>Record {formatSpeed(record, units)}</Note>}
+              {streak > 0 && <Note>{formatCount(streak)}-day streak</Note>}
             </Fill>
           </Row>
         )}

@@ -1,15 +1,17 @@
 import { View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { ProgressBar, useTheme } from 'react-native-paper';
 import { styles } from '../styles/display.styles';
 
-/** A bar that is `share` full. */
-export function Meter({ share, ...props }) {
-  const theme = useTheme();
+/** Paper's progress bar, thick enough to read from afar. */
+export function Meter({ share, color, ...props }) {
+  const backgroundColor = useTheme().colors.outlineVariant;
 
   return (
-    <View style={[styles.meter, { backgroundColor: theme.colors.surfaceVariant }]} {...props}>
-      <View
-        style={[styles.meter, { width: `${share * 100}%`, backgroundColor: theme.colors.primary }]}
+    <View style={styles.meter} {...props}>
+      <ProgressBar
+        animatedValue={share}
+        color={color}
+        style={[styles.meter, { backgroundColor }]}
       />
     </View>
   );

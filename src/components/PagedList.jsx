@@ -8,7 +8,7 @@ export function PagedList({ query, header, empty, renderRow }) {
   return (
     <FlatList
       data={query.isError ? [] : query.data}
-      renderItem={({ item }) => <Panel flush>{renderRow(item)}</Panel>}
+      renderItem={({ item, index }) => <Panel flush>{renderRow(item, index)}</Panel>}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryResult query={query}>{() => empty}</QueryResult>}
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}

@@ -27,6 +27,4 @@ export const LEVEL_LABELS = {
 
 export const UNIT_LABELS = { kmh: 'km/h', mph: 'mph' };
 
-export const SPEED_LABELS = { ballSpeedMps: 'Ball speed', headSpeedMps: 'Racket speed' };
-
 export const PLAN_LABELS = { [PRODUCT_IDS.yearly]: 'Yearly', [PRODUCT_IDS.monthly]: 'Monthly' };

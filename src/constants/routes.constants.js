@@ -11,6 +11,8 @@ export const ROUTES = {
   player: 'WorkoutPlayer',
   builder: 'WorkoutBuilder',
   history: 'History',
+  pastSession: 'PastSession',
+  stroke: 'Stroke',
   sounds: 'Sounds',
   paywall: 'Paywall',
 };

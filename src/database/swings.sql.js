@@ -1,70 +1,80 @@
-import { sql, withBooleans } from './sql';
+import { strokesIn } from '../domain/sports';
+import { openDay, rebuildDays } from './days.sql';
+import { addPractice, deleteSession } from './sessions.sql';
+import { SPEED_COLUMNS, sql, withBooleans } from './sql';
 
-async function addToSession(db, session, swing) {
-  const { changes } = await db.run(sql`
-    INSERT INTO sessions (id, kind, sport, date, startedAt, endedAt, workoutId, workoutName)
-    VALUES (${session.id}, ${session.kind}, ${swing.sport}, ${swing.date}, ${session.startedAt},
-            ${swing.at}, ${session.workout?.id ?? null}, ${session.workout?.name ?? null})
-    ON CONFLICT (id) DO NOTHING`);
-  // A session always ends at its latest swing, so a crash leaves nothing to repair.
-  await db.run(sql`
-    UPDATE sessions SET swingCount = swingCount + 1, endedAt = ${swing.at}
-    WHERE id = ${session.id}`);
-  await db.run(sql`
-    INSERT INTO swings (id, sessionNumber, sport, stroke, at, date,
-                        peakAngVel, headSpeedMs, ballSpeedMs, saturated, hit,
-                        measuredStroke, spin, pathDeg, faceDeg)
-    SELECT ${swing.id}, number, ${swing.sport}, ${swing.stroke}, ${swing.at}, ${swing.date},
-           ${swing.peakAngVel}, ${swing.headSpeedMps}, ${swing.ballSpeedMps}, ${swing.saturated},
-           ${swing.hit}, ${swing.measuredStroke}, ${swing.spin}, ${swing.pathDeg}, ${swing.faceDeg}
-    FROM sessions WHERE id = ${session.id}`);
-  return { newSessions: changes };
-}
-
-async function addToDay(db, swing, { goal, newSessions }) {
-  await db.run(sql`
-    INSERT INTO days (date, swings, goal, sessions) VALUES (${swing.date}, 1, ${goal}, ${newSessions})
-    ON CONFLICT (date) DO UPDATE SET swings = swings + 1, sessions = sessions + excluded.sessions`);
-  await db.run(sql`
-    INSERT INTO dayStrokes (date, sport, stroke, saturated, swings, headSpeedSumMs, bestHeadSpeedMs)
-    VALUES (${swing.date}, ${swing.sport}, ${swing.stroke}, ${swing.saturated}, 1,
-            ${swing.headSpeedMps}, ${swing.headSpeedMps})
-    ON CONFLICT DO UPDATE SET
-      swings = swings + 1,
-      headSpeedSumMs = headSpeedSumMs + excluded.headSpeedSumMs,
-      bestHeadSpeedMs = max(bestHeadSpeedMs, excluded.bestHeadSpeedMs)`);
-}
-
-const raiseRecord = (db, swing) =>
+const insertSwing = (db, sessionNumber, swing) =>
   db.run(sql`
-    REPLACE INTO records (sport, date, headSpeedMs, ballSpeedMs, saturated)
-    SELECT ${swing.sport}, ${swing.date}, ${swing.headSpeedMps}, ${swing.ballSpeedMps},
-           ${swing.saturated}
-    WHERE NOT EXISTS (
-      SELECT 1 FROM records WHERE sport = ${swing.sport} AND headSpeedMs >= ${swing.headSpeedMps}
-    )`);
+    INSERT INTO swings (id, sessionNumber, sport, stroke, at, date, peakAngVel, headSpeedMs,
+                        ballSpeedMs, saturated, hit, measuredStroke, spin, pathDeg, faceDeg)
+    VALUES (${swing.id}, ${sessionNumber}, ${swing.sport}, ${swing.stroke}, ${swing.at},
+            ${swing.date}, ${swing.peakAngVel}, ${swing.headSpeedMps}, ${swing.ballSpeedMps},
+            ${swing.saturated}, ${swing.hit}, ${swing.measuredStroke}, ${swing.spin},
+            ${swing.pathDeg}, ${swing.faceDeg})`);
 
 /**
- * Stores a swing with every total that it is part of. A session's first swing creates its row, so
- * a session with no swings is never stored.
+ * Stores swings of one date, and the time that they took. A session's first swing creates its row,
+ * and its latest ends it, so an empty one is never stored and a crash leaves nothing to repair.
  */
-export async function insertSwing(db, { session, swing, goal }) {
-  const { newSessions } = await addToSession(db, session, swing);
-  await addToDay(db, swing, { goal, newSessions });
-  await raiseRecord(db, swing);
+export async function saveSwings(db, { session, swings, goal, seconds = 0 }) {
+  const { sport, date, at } = swings.at(-1);
+  const { number } = await db.first(sql`
+    INSERT INTO sessions (id, kind, sport, date, startedAt, endedAt, swingCount, hitSpeedMs,
+                          workoutId, workoutName)
+    VALUES (${session.id}, ${session.kind}, ${sport}, ${date}, ${session.startedAt}, ${at},
+            ${swings.length}, ${session.hitSpeedMps}, ${session.workout?.id}, ${session.workout?.name})
+    ON CONFLICT (id) DO UPDATE SET swingCount = swingCount + excluded.swingCount
+    RETURNING number`);
+
+  for (const swing of swings) await insertSwing(db, number, swing);
+  await openDay(db, { date, goal });
+  await addPractice(db, { sessionId: session.id, date, seconds, until: at });
+}
+
+/** A session goes with its last swing. */
+export async function deleteSwing(db, { id, sessionNumber, date }) {
+  const { changes } = await db.run(sql`
+    DELETE FROM swings WHERE sessionNumber = ${sessionNumber} AND id = ${id}`);
+  const session = await db.first(sql`
+    UPDATE sessions SET swingCount = swingCount - ${changes} WHERE number = ${sessionNumber}
+    RETURNING swingCount`);
+
+  if (session?.swingCount === 0) await deleteSession(db, sessionNumber);
+  await rebuildDays(db, [date]);
 }
 
 export async function selectSessionSwings(db, sessionNumber) {
   const rows = await db.all(sql`
-    SELECT stroke, headSpeedMs AS headSpeedMps, ballSpeedMs AS ballSpeedMps, saturated, hit
+    SELECT id, sessionNumber, sport, stroke, measuredStroke, spin, at, date, hit, ${SPEED_COLUMNS}
     FROM swings WHERE sessionNumber = ${sessionNumber} ORDER BY rowid`);
   return rows.map(withBooleans('saturated', 'hit'));
 }
 
-/** The fastest swing of each sport that has one, keyed by sport. */
-export async function selectRecords(db) {
+/** For each stroke, its swings in the last session before this one that had any. */
+export async function selectLastTime(db, { id, sport, date }) {
+  const lastTime = {};
+  for (const stroke of strokesIn(sport)) {
+    // The daily totals say which dates to look at, so this never walks the whole history.
+    const { number } = await db.first(sql`
+      SELECT max(sessionNumber) AS number FROM swings INDEXED BY swingsByDate
+      WHERE date IN (
+          SELECT date FROM dayStrokes WHERE sport = ${sport} AND stroke = ${stroke} AND date <= ${date}
+          ORDER BY date DESC LIMIT 2
+        )
+        AND sport = ${sport} AND stroke = ${stroke}
+        AND NOT EXISTS (SELECT 1 FROM sessions WHERE id = ${id} AND number <= sessionNumber)`);
+    const swings = await selectSessionSwings(db, number);
+    lastTime[stroke] = swings.filter((swing) => swing.stroke === stroke);
+  }
+  return lastTime;
+}
+
+/** Up to `count` swings, oldest first, from after the one whose `position` is given. */
+export async function selectSwingsToExport(db, { position, count }) {
   const rows = await db.all(sql`
-    SELECT sport, date, headSpeedMs AS headSpeedMps, ballSpeedMs AS ballSpeedMps, saturated
-    FROM records`);
-  return Object.fromEntries(rows.map(withBooleans('saturated')).map((row) => [row.sport, row]));
+    SELECT swings.rowid AS position, swings.date, at, swings.sport, kind, workoutName, stroke, spin,
+           hit, pathDeg, faceDeg, ${SPEED_COLUMNS}
+    FROM swings JOIN sessions ON number = sessionNumber
+    WHERE swings.rowid > ${position} ORDER BY swings.rowid LIMIT ${count}`);
+  return rows.map(withBooleans('saturated', 'hit'));
 }

@@ -28,7 +28,8 @@ export const settingsSchema = z.object({
   shuffle: z.boolean().catch(false),
   dynamicHit: z.boolean().catch(false),
   speakSpeed: z.boolean().catch(false),
-  crashReports: z.boolean().catch(true),
+  // On in a new install, but damage must not undo a player's "no".
+  crashReports: z.boolean().catch(false),
   hasSeenGuide: z.boolean().catch(false),
 });
 

@@ -5,6 +5,7 @@ import {
   STROKE_LABELS,
   UNIT_LABELS,
 } from '../constants/labels.constants';
+import { ANY_STROKE } from '../domain/progress/records';
 import { shownSpeedOf } from '../domain/swing/units';
 
 /** "84" or "≥ 84": the ball's speed, unless `field` names the racket's. */
@@ -24,6 +25,17 @@ export function formatChange(change, unit = '') {
 
 export const racketWordOf = (sport) => (sport === 'pickleball' ? 'paddle' : 'racket');
 
+export const speedLabelsOf = (sport) => ({
+  ballSpeedMps: 'Ball speed',
+  headSpeedMps: `${capitalised(racketWordOf(sport))} speed`,
+});
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+/** "up 3", "down 2" or "level" */
+export const riseTextOf = (change, textOf = String) =>
+  change === 0 ? 'level' : `${change > 0 ? 'up' : 'down'} ${textOf(Math.abs(change))}`;
+
 /** What a replay is called until it is renamed. */
 export const replayNameOf = ({ sport, stroke }) => `${SPORT_LABELS[sport]} ${stroke}`;
 
@@ -38,8 +50,10 @@ const COUNT_FORMAT = new Intl.NumberFormat('en');
 
 export const formatCount = (count) => COUNT_FORMAT.format(count);
 
+export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
+
 /** "1 swing", "1,200 swings" */
-export const countOf = (count, noun) => `${formatCount(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const countOf = (count, noun) => `${formatCount(count)} ${nounFor(count, noun)}`;
 
 /** "Backhands" */
 export const strokesOf = ({ stroke }) => `${STROKE_LABELS[stroke]}s`;
@@ -61,3 +75,7 @@ export function formatDuration(seconds) {
 }
 
 export const formatDate = (date) => dayjs(date).format('D MMM YYYY');
+
+/** "New record" for the sport's, or "Forehand record" */
+export const recordNameOf = ({ record }) =>
+  `${record === ANY_STROKE ? 'New' : STROKE_LABELS[record]} record`;

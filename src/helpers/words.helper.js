@@ -1,4 +1,5 @@
 import { shownSpeedOf } from '../domain/swing/units';
+import { capitalised } from './format.helper';
 
 // Speech engines read digits in the phone's own language, so the coach is given words.
 
@@ -7,8 +8,6 @@ const UNDER_TWENTY = (
   'eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'
 ).split(' ');
 const TENS = 'zero ten twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-
-const SPOKEN_UNITS = { kmh: 'kilometres an hour', mph: 'miles an hour' };
 
 /** A whole number from 0 to 999. */
 export function inWords(number) {
@@ -21,12 +20,7 @@ export function inWords(number) {
   return number % 100 === 0 ? hundreds : `${hundreds} and ${inWords(number % 100)}`;
 }
 
-export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
-
 export function ballSpeedInWords(speeds, units) {
   const words = inWords(shownSpeedOf(speeds, units));
   return capitalised(speeds.saturated ? `at least ${words}` : words);
 }
-
-export const recordInWords = (swing, units) =>
-  `New record! ${ballSpeedInWords(swing, units)} ${SPOKEN_UNITS[units]}.`;

@@ -2,5 +2,5 @@ import { createContext, useContext } from 'react';
 
 export const CoreContext = createContext(null);
 
-/** `{ services, database, stores, fail, save }`, from src/core.js. */
+/** What src/core.js opens, and `reopen`, which starts the app again on whatever is stored. */
 export const useCore = () => useContext(CoreContext);

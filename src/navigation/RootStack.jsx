@@ -13,6 +13,8 @@ import { CaptureScreen } from '../screens/Replays/CaptureScreen';
 import { HittingScreen } from '../screens/Session/HittingScreen';
 import { SoundsScreen } from '../screens/Settings/SoundsScreen';
 import { HistoryScreen } from '../screens/Stats/HistoryScreen';
+import { PastSessionScreen } from '../screens/Stats/PastSessionScreen';
+import { StrokeScreen } from '../screens/Stats/StrokeScreen';
 import { BuilderScreen } from '../screens/Workouts/BuilderScreen';
 import { PlayerScreen } from '../screens/Workouts/PlayerScreen';
 import { charcoalTheme, colors } from '../theme';
@@ -51,6 +53,8 @@ export function RootStack() {
         <Stack.Screen name={ROUTES.tabs} component={Tabs} />
         <Stack.Screen name={ROUTES.builder} component={BuilderScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
+        <Stack.Screen name={ROUTES.pastSession} component={PastSessionScreen} />
+        <Stack.Screen name={ROUTES.stroke} component={StrokeScreen} />
         <Stack.Screen name={ROUTES.sounds} component={SoundsScreen} />
         <Stack.Group screenLayout={inCharcoal}>
           <Stack.Screen name={ROUTES.hitting} component={HittingScreen} />

@@ -3,11 +3,11 @@ import { useEffect, useState } from 'react';
 import { BillingError } from '../domain/access/entitlement';
 import { useCore } from '../hooks/useCore';
 
-const createQueryClient = ({ crashReports }) =>
+const createQueryClient = (report) =>
   new QueryClient({
     queryCache: new QueryCache({
       onError(error) {
-        if (!(error instanceof BillingError)) crashReports.report(error);
+        if (!(error instanceof BillingError)) report(error);
       },
     }),
     // The data is on the phone: it needs no network, and only our own writes make it stale.
@@ -17,8 +17,8 @@ const createQueryClient = ({ crashReports }) =>
   });
 
 export function QueryProvider({ children }) {
-  const { services, database } = useCore();
-  const [client] = useState(() => createQueryClient(services));
+  const { database, report } = useCore();
+  const [client] = useState(() => createQueryClient(report));
 
   useEffect(() => database.onWrite(() => client.invalidateQueries()), [client, database]);
 

@@ -6,6 +6,7 @@ import { createAppState } from './appState.service';
 import { createBilling } from './billing.service';
 import { createClock } from './clock.service';
 import { createCrashReports } from './crashReports.service';
+import { createDataFiles } from './dataFiles.service';
 import { createHaptics } from './haptics.service';
 import { createKeepAwake } from './keepAwake.service';
 import { createLinks } from './links.service';
@@ -41,6 +42,7 @@ export function createServices() {
       storage,
       crashReports,
     }),
+    dataFiles: createDataFiles(),
     gyroscope: createGyroscope(requireOptionalNativeModule('GyroscopeRange')),
     haptics: createHaptics(report),
     ids: { next: randomUUID },

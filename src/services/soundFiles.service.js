@@ -17,6 +17,17 @@ export const createSoundFiles = () => ({
     return file.exists ? file.uri : null;
   },
 
+  read: (fileName) => new File(folder(), fileName).bytes(),
+
+  write(fileName, bytes) {
+    folder().create({ idempotent: true });
+    new File(folder(), fileName).write(bytes);
+  },
+
+  removeAll() {
+    if (folder().exists) folder().delete();
+  },
+
   remove(uri) {
     const file = new File(uri);
     if (file.exists) file.delete();

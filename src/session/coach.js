@@ -1,6 +1,6 @@
 import { PHASES } from '../constants/session.constants';
-import { strokesOf } from '../helpers/format.helper';
-import { ballSpeedInWords, capitalised, inWords, recordInWords } from '../helpers/words.helper';
+import { capitalised, recordNameOf, strokesOf } from '../helpers/format.helper';
+import { ballSpeedInWords, inWords } from '../helpers/words.helper';
 import { countsAsFinished } from '../reducers/workoutRun';
 
 const LAST_SECONDS = 3;
@@ -15,7 +15,7 @@ const countCue = (number) => ({ text: capitalised(inWords(number)), kind: 'count
 export const speedCue = (swing, units) => ({ text: ballSpeedInWords(swing, units), kind: 'count' });
 
 export const recordCue = (swing, units) => ({
-  text: recordInWords(swing, units),
+  text: `${recordNameOf(swing)}! ${ballSpeedInWords(swing, units)}.`,
   kind: 'record',
   tone: 'chime',
 });

@@ -33,7 +33,7 @@ const COMMON_EFFECTS = {
 };
 
 /** All that a session does to the world: sounds, speech, storage and the demo. None of it answers. */
-export function createSessionOutputs(core, { mode, settings, live }) {
+export function createSessionOutputs(core, { mode, session, settings, live }) {
   const { services, stores } = core;
   const soundboard = createSoundboard(core, settings);
   const voice = createVoice(services, soundboard.playTone);
@@ -45,8 +45,7 @@ export function createSessionOutputs(core, { mode, settings, live }) {
     onSaved: (savedReplayId) => live.setState({ savedReplayId }),
   });
   const log = createSessionLog(core, {
-    kind: mode.kind,
-    workout: mode.workout,
+    session,
     practice,
     onGoalMet() {
       soundboard.playTone('chime');
@@ -56,7 +55,8 @@ export function createSessionOutputs(core, { mode, settings, live }) {
   const outputs = { soundboard, voice, practice, demo, replays, log };
 
   function actOn(transition) {
-    const context = { ...outputs, ...live.getState(), settings };
+    const { speakSpeed } = stores.settings.getState().settings;
+    const context = { ...outputs, ...live.getState(), settings: { ...settings, speakSpeed } };
     COMMON_EFFECTS[transition.type]?.(context, transition);
     mode.effects[transition.type]?.(context, transition);
   }

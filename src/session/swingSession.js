@@ -1,8 +1,9 @@
 import { FAILURES } from '../constants/failures.constants';
 import { ACTIONS, PHASES } from '../constants/session.constants';
-import { selectRecords } from '../database/swings.sql';
-import { ANY_STROKE, recordToCallFor } from '../domain/progress/records';
+import { selectRecords } from '../database/records.sql';
+import { recordToCallFor } from '../domain/progress/records';
 import { SESSION_KINDS } from '../domain/sessionKinds';
+import { headSpeedOf, hitAngVelOf } from '../domain/swing/speed';
 import { isSurelyAStroke } from '../domain/swing/strokeRules';
 import { swingOf } from '../domain/swing/swing';
 import { isRunning } from '../reducers/run.reducer';
@@ -32,7 +33,15 @@ export function createSwingSession(core, mode) {
   const { sport, units } = settings;
 
   const live = createLiveStore(mode.initialRun);
-  const outputs = createSessionOutputs(core, { mode, settings, live });
+  const session = {
+    id: ids.next(),
+    kind: mode.kind,
+    workout: mode.workout,
+    sport,
+    startedAt: clock.now(),
+    hitSpeedMps: headSpeedOf(hitAngVelOf(settings), sport),
+  };
+  const outputs = createSessionOutputs(core, { mode, session, settings, live });
   const { hasHits } = SESSION_KINDS[mode.kind];
   const feed = createSwingFeed(core.services, { settings, hasHits, onHit, onStroke });
   let stopWatchingApp = null;
@@ -128,7 +137,9 @@ export function createSwingSession(core, mode) {
   const pauseFor = (reason) => halt({ type: ACTIONS.pause, reason });
 
   return {
-    kind: mode.kind,
+    id: session.id,
+    kind: session.kind,
+    hitSpeedMps: session.hitSpeedMps,
     settings,
     live,
     beganWithSpeeds: currentAccess(core).speeds,
@@ -149,10 +160,13 @@ export function createSwingSession(core, mode) {
     async open() {
       stopWatchingApp = appState.subscribe((isActive) => isActive || pauseFor('away'));
       outputs.voice.warmUp();
-      core.database.read(selectRecords).then(
-        (records) => live.setState({ records: { [ANY_STROKE]: records[sport] } }),
-        (error) => core.fail(FAILURES.read, error),
-      );
+      outputs.log.rehearse();
+      core.database
+        .read((db) => selectRecords(db, sport))
+        .then(
+          (records) => live.setState({ records }),
+          (error) => core.fail(FAILURES.read, error),
+        );
       await outputs.soundboard.load();
 
       if (isClosed || mode.waitsForStart || live.getState().run.phase !== PHASES.ready) return;

@@ -1,4 +1,3 @@
-import { FAILURES } from '../constants/failures.constants';
 import { createQueue } from '../helpers/async.helper';
 
 const RETRY_MS = 2000;
@@ -7,22 +6,35 @@ const RETRY_MS = 2000;
  * `save(subject, write)` is for a write that the player cannot repeat, such as a swing's. It is
  * tried until it works, and only then resolves. Later writes of its subject wait their turn.
  */
-export function createSaver(fail) {
+export function createSaver({ onFailed, onRecovered }) {
   const queues = {};
+  let isStopped = false;
+
+  // Once stopped, the next try never comes: the data that it was meant for has been replaced.
+  const nextTry = () =>
+    new Promise((resolve) => setTimeout(() => isStopped || resolve(), RETRY_MS));
 
   async function keepTrying(subject, write) {
     for (let tries = 1; ; tries += 1) {
       try {
-        return await write();
+        const result = await write();
+        if (tries > 1) onRecovered(subject);
+        return result;
       } catch (error) {
-        if (tries === 1) fail(FAILURES[subject], error);
-        await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+        onFailed(subject, error);
+        await nextTry();
       }
     }
   }
 
-  return (subject, write) => {
-    queues[subject] ??= createQueue();
-    return queues[subject](() => keepTrying(subject, write));
+  return {
+    save(subject, write) {
+      queues[subject] ??= createQueue();
+      return queues[subject](() => keepTrying(subject, write));
+    },
+
+    stop() {
+      isStopped = true;
+    },
   };
 }

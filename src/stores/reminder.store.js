@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { FAILURES } from '../constants/failures.constants';
-import { selectDaySwings } from '../database/days.sql';
+import { selectDay } from '../database/days.sql';
 import { dateOf } from '../domain/progress/dates';
+import { isGoalMet } from '../domain/progress/goal';
 import { planReminder, reminderLogSchema } from '../domain/progress/reminder';
 import { createQueue } from '../helpers/async.helper';
 import { createSavedObject } from '../storage/savedObject';
@@ -17,10 +18,12 @@ export async function openReminderStore(core) {
   async function setTrigger() {
     const settings = currentSettings(core);
     const today = dateOf(clock.now());
-    const swings = await database.read((db) => selectDaySwings(db, today));
+    const day = await database.read((db) =>
+      selectDay(db, { date: today, goal: settings.goalSwings }),
+    );
     const plan = planReminder({
       settings,
-      isGoalMet: swings >= settings.goalSwings,
+      isGoalMet: isGoalMet(day),
       log,
       now: clock.now(),
     });

@@ -2,6 +2,14 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../theme';
 
 export const styles = StyleSheet.create({
+  notice: { gap: 0, backgroundColor: colors.steel },
+  noticeText: {
+    flex: 1,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.lg,
+    color: colors.white,
+  },
+
   tabTitle: { minHeight: 64, paddingHorizontal: space.lg },
   bar: { minHeight: 56, gap: 0, paddingHorizontal: space.xs },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },

@@ -2,6 +2,14 @@ import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../theme';
 
 export const styles = StyleSheet.create({
+  strokeCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+
   pagerHeader: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -15,6 +23,7 @@ export const styles = StyleSheet.create({
   target: { flex: 1 },
 
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginTop: space.sm },
+  selectedDay: { borderRadius: radius.md + 2, backgroundColor: colors.silver },
   column: { width: '14.28%' },
 
   preview: { height: 120 },

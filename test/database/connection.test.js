@@ -15,7 +15,7 @@ async function addNoteAndFail(db) {
 
 test('a failed write undoes itself and no write beside it', async () => {
   const sqlite = newSqlite();
-  const database = await openDatabase(sqlite, [NOTES]);
+  const database = await openDatabase(sqlite, { migrations: [NOTES] });
 
   await Promise.allSettled([
     database.write((db) => addNote(db, 'first')),
@@ -28,27 +28,27 @@ test('a failed write undoes itself and no write beside it', async () => {
 
 test('a new migration runs on top of the data that is there', async () => {
   const sqlite = newSqlite();
-  await (await openDatabase(sqlite, [NOTES])).write((db) => addNote(db, 'kept'));
+  await (await openDatabase(sqlite, { migrations: [NOTES] })).write((db) => addNote(db, 'kept'));
 
-  await openDatabase(sqlite, [NOTES, 'ALTER TABLE notes ADD starred DEFAULT 0']);
+  await openDatabase(sqlite, { migrations: [NOTES, 'ALTER TABLE notes ADD starred DEFAULT 0'] });
 
   expect(sqlite.query('SELECT * FROM notes')).toEqual([{ text: 'kept', starred: 0 }]);
 });
 
 test('a migration that fails halfway changes nothing', async () => {
   const sqlite = newSqlite();
-  await (await openDatabase(sqlite, [NOTES])).write((db) => addNote(db, 'kept'));
+  await (await openDatabase(sqlite, { migrations: [NOTES] })).write((db) => addNote(db, 'kept'));
 
-  await expect(openDatabase(sqlite, [NOTES, 'DELETE FROM notes; NONSENSE'])).rejects.toThrow(
-    'syntax error',
-  );
+  await expect(
+    openDatabase(sqlite, { migrations: [NOTES, 'DELETE FROM notes; NONSENSE'] }),
+  ).rejects.toThrow('syntax error');
 
   expect(sqlite.query('SELECT text FROM notes')).toEqual([{ text: 'kept' }]);
 });
 
 test('a database from a later release is refused', async () => {
   const sqlite = newSqlite();
-  await openDatabase(sqlite, [NOTES, 'CREATE TABLE later (id)']);
+  await openDatabase(sqlite, { migrations: [NOTES, 'CREATE TABLE later (id)'] });
 
-  await expect(openDatabase(sqlite, [NOTES])).rejects.toThrow('later release');
+  await expect(openDatabase(sqlite, { migrations: [NOTES] })).rejects.toThrow('later release');
 });

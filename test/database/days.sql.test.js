@@ -1,15 +1,18 @@
-import { selectStreaks } from '../../src/database/days.sql';
+import { selectCurrentStreak, selectLongestStreak } from '../../src/database/days.sql';
 import { addDays } from '../../src/domain/progress/dates';
 import { createFakeDisk } from '../fakes/disk.fake';
 import { createFakeSqlite } from '../fakes/sqlite.fake';
-import { saveSwings, swingOn } from '../support/history';
+import { addHistory, swingOn } from '../support/history';
 
 async function streaksOn(today, dates) {
-  const database = await saveSwings(
+  const database = await addHistory(
     createFakeSqlite(createFakeDisk()),
     dates.map((date) => swingOn(date)),
   );
-  return database.read((db) => selectStreaks(db, today));
+  return database.read(async (db) => ({
+    currentStreak: await selectCurrentStreak(db, today),
+    longestStreak: await selectLongestStreak(db),
+  }));
 }
 
 test('the current streak stays alive until today ends', async () => {

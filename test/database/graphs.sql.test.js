@@ -7,7 +7,7 @@ import { SPORT_IDS, STROKES } from '../../src/domain/sports';
 import { averageOf, fastestOf } from '../../src/domain/swing/summary';
 import { createFakeDisk } from '../fakes/disk.fake';
 import { createFakeSqlite } from '../fakes/sqlite.fake';
-import { saveSwings } from '../support/history';
+import { addHistory } from '../support/history';
 
 const TODAY = '2027-11-10';
 
@@ -29,7 +29,7 @@ const within = ({ from, to }, swings) => swings.filter(({ date }) => from <= dat
 const forAnyHistory = (check) =>
   fc.assert(
     fc.asyncProperty(anySwings, anyPeriod, async (fields, period) => {
-      const database = await saveSwings(createFakeSqlite(createFakeDisk()), fields);
+      const database = await addHistory(createFakeSqlite(createFakeDisk()), fields);
       await database.read((db) => check(db, period, fields.map(sampleSwing)));
     }),
     { numRuns: 20 },
@@ -70,6 +70,8 @@ describe.each(['Pacific/Auckland', 'America/Los_Angeles'])('in %s', (zone) => {
           ? null
           : { best: like(fastestOf(padel)), average: like(averageOf(padel)) };
       });
-      expect(await selectSpeedTrend(db, period, 'padel')).toMatchObject(expected);
+      expect(await selectSpeedTrend(db, period, { sport: 'padel', stroke: 'any' })).toMatchObject(
+        expected,
+      );
     }));
 });

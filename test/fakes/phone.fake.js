@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createFakeBilling } from '../../dev/billing.fake';
+import { createFakeDataFiles } from '../../dev/dataFiles.fake';
 import { createFakeMicrophone } from '../../dev/microphone.fake';
 import { createFakeMotionSensors } from '../../dev/motionSensors.fake';
 import { createEmitter } from '../../src/helpers/emitter.helper';
@@ -37,6 +38,9 @@ export function createPhone({
   const sensors = createFakeMotionSensors(clock);
   const microphone = createFakeMicrophone();
   const storage = createFakeStorage(disk);
+  const sqlite = createFakeSqlite(disk, databaseFile);
+  // The file that the player will pick, and the folder: a Map by name, or null to cancel.
+  const pickers = { file: null, folder: new Map() };
   const seen = {
     reported: [],
     links: [],
@@ -61,6 +65,15 @@ export function createPhone({
         if (seen.sendsReports) seen.reported.push(error.message);
       },
     },
+    dataFiles: createFakeDataFiles({
+      files: sqlite.files,
+      onWrite: disk.write,
+      pickers: {
+        open: async () => pickers.file,
+        folder: async () =>
+          pickers.folder && ((name, pieces) => pickers.folder.set(name, Buffer.concat(pieces))),
+      },
+    }),
     gyroscope: sensors.gyroscope,
     haptics: { hit: () => (seen.vibrations += 1) },
     ids: { next: randomUUID },
@@ -75,9 +88,9 @@ export function createPhone({
     soundFiles: microphone.soundFiles,
     sounds: createFakeSounds(),
     speech: createFakeSpeech(),
-    sqlite: createFakeSqlite(disk, databaseFile),
+    sqlite,
     timePicker: { answer: null, pick: async () => services.timePicker.answer },
   };
 
-  return { ...services, services, disk, sensors, microphone, seen };
+  return { ...services, services, disk, sensors, microphone, pickers, seen };
 }

@@ -62,7 +62,7 @@ test('a summary that appears by itself is safe from a player who swings on', asy
   await tap('Done');
   await pressBack();
 
-  expect(find('Swings: 1')).toBeVisible();
+  expect(find('Swing: 1')).toBeVisible();
 });
 
 test('Back on the summary goes Home', async () => {

@@ -5,6 +5,7 @@ import { DEMO } from '../../src/domain/access/allowance';
 import { closeApp, launchApp, restartApp, wait } from '../support/app';
 import {
   fillDisk,
+  find,
   openTab,
   practise,
   recordReplay,
@@ -88,12 +89,12 @@ async function outcomesOfEachFailure({ prepare, perform }) {
     await perform(phone);
     if (phone.disk.writeCount() - writesBefore < failing) return outcomes;
 
-    const wasTold = screen.queryByText(/Couldn’t save/) !== null;
+    const wasReported = phone.seen.reported.length === 1;
     await wait(2000);
     phone.billing.setMode('offline');
     await restartApp(phone);
     outcomes.push({
-      wasTold,
+      wasReported,
       totals: Object.values(phone.sqlite.query(TOTALS)[0]),
       isPro: storedValue(phone, 'entitlement').isPro,
       allowance: storedValue(phone, 'allowance'),
@@ -103,7 +104,7 @@ async function outcomesOfEachFailure({ prepare, perform }) {
 }
 
 test.each(ACTIVITIES)(
-  'any one failed write in $name is told, and loses nothing',
+  'any one failed write in $name is reported, and loses nothing',
   async (activity) => {
     const { swings = 0, isPro = false, left } = activity;
     expectWarnings(/disk is full/);
@@ -112,7 +113,7 @@ test.each(ACTIVITIES)(
     expect(outcomes).not.toEqual([]);
     expect(outcomes).toMatchObject(
       outcomes.map(() => ({
-        wasTold: true,
+        wasReported: true,
         totals: Array(4).fill(swings),
         isPro,
         allowance: { ...DEMO, ...left },
@@ -139,4 +140,34 @@ test('a session cut off by a crash ends at its last swing', async () => {
   expect(phone.sqlite.query('SELECT endedAt AS at FROM sessions')).toEqual(
     phone.sqlite.query('SELECT max(at) AS at FROM swings'),
   );
+});
+
+describe('while swings are unsaved', () => {
+  const NOTICE = 'Couldn’t save your latest swings yet. Your phone’s storage is full.';
+
+  async function practiseOnFullDisk() {
+    const phone = await launchApp();
+    fillDisk(phone);
+    await practise(phone, whips(3));
+    await wait(20_000);
+    return phone;
+  }
+
+  test('the app keeps saying so', async () => {
+    await practiseOnFullDisk();
+
+    expect(find(NOTICE)).toBeVisible();
+  });
+
+  test('one crash report is sent', async () => {
+    expect((await practiseOnFullDisk()).seen.reported).toHaveLength(1);
+  });
+
+  test('the notice ends when they are saved', async () => {
+    (await practiseOnFullDisk()).disk.setFull(false);
+
+    await wait(2500);
+
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
 });

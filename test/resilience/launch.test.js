@@ -6,7 +6,7 @@ test('a database that will not open is reported, and left as it is', async () =>
   expectWarnings(/not a database/);
   const phone = await launchApp({ databaseFile: new Uint8Array(4096).fill(7) });
 
-  expect(find('Couldn’t open your saved data')).toBeVisible();
+  expect(find('Your saved data is damaged')).toBeVisible();
   expect(phone.seen.reported).toEqual(['file is not a database']);
   expect(() => storedCount(phone, 'swings')).toThrow('file is not a database');
 });

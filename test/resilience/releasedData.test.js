@@ -49,7 +49,7 @@ describe.each(FORMATS)('data in %s', (format) => {
     for (const figure of [
       'Swings: 7',
       'Sessions: 3',
-      'Workouts: 1',
+      'Workout: 1',
       'Longest streak: 2 days',
       '≥ 57 mph',
     ]) {

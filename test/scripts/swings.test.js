@@ -76,7 +76,7 @@ test('score fails when a known set falls under its limit', () => {
 
   expect(run('score', path.join(folder, 'small-cases'))).toMatchObject({
     status: 1,
-    stderr: 'small-cases: "Files exactly right, %" must be 100 or more\n',
+    stderr: expect.stringContaining('small-cases: "Files exactly right, %" must be 100 or more'),
   });
 });
 

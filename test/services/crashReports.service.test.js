@@ -6,6 +6,9 @@ import { expectWarnings } from '../support/warnings';
 
 const TYPED_NAME = 'Secret lob';
 
+// On any other engine than the phone's, Sentry would swap in a Promise of its own.
+global.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker() {} };
+
 let sent;
 beforeEach(() => {
   sent = [];
@@ -19,6 +22,7 @@ async function launchWithSentry({ dsn = 'http://key@localhost/1', ...options } =
   const phone = await setUpPhone(options);
   phone.services.crashReports = createCrashReports({ dsn });
   await openApp(phone);
+
   return phone;
 }
 

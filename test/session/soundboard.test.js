@@ -10,7 +10,7 @@ import { expectWarnings } from '../support/warnings';
 async function loadSoundboard(settings, prepare) {
   const phone = createPhone();
   const core = await openCore(phone.services);
-  phone.microphone.files.add('file:///documents/clap.m4a');
+  phone.microphone.soundFiles.write('clap.m4a');
   await core.database.write((db) =>
     insertSound(db, { id: 'clap', name: 'Clap', fileName: 'clap.m4a', onsetMs: 0 }),
   );

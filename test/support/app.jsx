@@ -47,7 +47,7 @@ export async function setUpPhone({ at = `${TODAY} 10:00`, settings, demo, ...opt
   await loadSqlJs();
   freezeTimeAt(at);
   const saved = {
-    settings: { hasSeenGuide: true, ...settings },
+    settings: { hasSeenGuide: true, crashReports: true, ...settings },
     ...(demo && { allowance: { ...DEMO, ...demo } }),
   };
   return createPhone({ saved, ...options });

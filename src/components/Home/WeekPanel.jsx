@@ -18,7 +18,7 @@ export function WeekPanel() {
     const day = days.find((each) => each.date === date);
     return (
       <Fill key={date} accessible aria-label={dayTextOf(date, day)}>
-        <DayTile day={day} isMarked={date === today}>
+        <DayTile day={day} isToday={date === today}>
           {dayjs(date).format('dd')}
         </DayTile>
       </Fill>

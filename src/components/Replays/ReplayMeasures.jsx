@@ -1,6 +1,5 @@
 import { usualRangesOf } from '../../domain/replay/usualRanges';
-import { formatSpeed, racketWordOf } from '../../helpers/format.helper';
-import { capitalised } from '../../helpers/words.helper';
+import { capitalised, formatSpeed, racketWordOf } from '../../helpers/format.helper';
 import { useSettings } from '../../hooks/useSettings';
 import { Note } from '../Note';
 import { Panel } from '../Panel';

@@ -3,7 +3,6 @@ import { Text } from 'react-native-paper';
 import { isScored } from '../../domain/swing/summary';
 import { strokeNameOf } from '../../helpers/format.helper';
 import { useGate } from '../../hooks/useGate';
-import { useSettings } from '../../hooks/useSettings';
 import { ActionButton } from '../ActionButton';
 import { Note } from '../Note';
 import { Fill, Row } from '../Row';
@@ -19,7 +18,6 @@ function HitMark({ replay }) {
 }
 
 export function ReplayReading({ replay, showsSpeeds }) {
-  const { units } = useSettings().settings;
   const gate = useGate();
 
   return (

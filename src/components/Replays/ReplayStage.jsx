@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useCore } from '../../hooks/useCore';
@@ -34,6 +35,14 @@ export function ReplayStage({ model, other, playback, children }) {
   // Android takes the GL context away from a hidden view, and does not say so.
   const isOnScreen = useIsOnScreen();
 
+  // Nor does it resize the context with its view, so a new height takes a new canvas.
+  const [height, setHeight] = useState(0);
+
+  function onLayout({ nativeEvent: { layout } }) {
+    fitTo(layout);
+    setHeight(layout.height);
+  }
+
   const orbit = Gesture.Pan()
     .withTestId('orbit')
     .runOnJS(true)
@@ -59,9 +68,11 @@ export function ReplayStage({ model, other, playback, children }) {
             role="img"
             aria-label={describe(model)}
             collapsable={false}
-            onLayout={({ nativeEvent }) => fitTo(nativeEvent.layout)}
+            onLayout={onLayout}
           >
-            {isOnScreen && <ReplayCanvas model={model} other={other} playback={playback} />}
+            {isOnScreen && height > 0 && (
+              <ReplayCanvas key={height} model={model} other={other} playback={playback} />
+            )}
           </Fill>
         </GestureDetector>
         <ViewChoices playback={playback} />

@@ -32,7 +32,7 @@ export function SessionControls({ session, controls, hasHint = true }) {
       </View>
       {hasHint && (
         <Note variant="bodySmall" centered>
-          Hold the phone still to use the buttons.
+          Hold the phone up and still to use the buttons.
         </Note>
       )}
     </>

@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { PHASES } from '../../constants/session.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
+import { byStroke, fastestOf } from '../../domain/swing/summary';
 import { formatSpeed } from '../../helpers/format.helper';
 import { useShowsSpeeds } from '../../hooks/useShowsSpeeds';
 import { Callout } from '../Callout';
@@ -18,7 +19,14 @@ export function SessionSummary({ session, title, message, onDone, children }) {
   const live = useStore(session.live);
   const { kind, settings } = session;
   const showsSpeeds = useShowsSpeeds(session);
-  const record = showsSpeeds && live.swings.findLast((swing) => swing.record);
+  const records = showsSpeeds ? byStroke(live.swings.filter((swing) => swing.record)) : [];
+  const played = {
+    id: session.id,
+    kind,
+    sport: settings.sport,
+    practiceSec: session.practiceSec(),
+    hitSpeedMps: session.hitSpeedMps,
+  };
   const hasSwings = live.swings.length > 0;
   const keepGoing = { icon: 'play', label: 'Keep going', action: session.start };
   const done = { icon: 'check', label: 'Done', action: onDone, isMain: true };
@@ -28,15 +36,16 @@ export function SessionSummary({ session, title, message, onDone, children }) {
       <TabTitle title={title} />
       <ScreenBody>
         {message && <Callout icon="information" message={message} />}
-        {record && (
+        {records.map(([stroke, swings]) => (
           <Callout
+            key={stroke}
             icon="trophy"
             title="New record!"
-            message={`Your fastest ${settings.sport} ball yet: ${formatSpeed(record, settings.units)}.`}
+            message={`Your fastest ${settings.sport} ${stroke} yet: ${formatSpeed(fastestOf(swings), settings.units)}.`}
           />
-        )}
+        ))}
         {hasSwings ? (
-          <SwingSummary swings={live.swings} kind={kind} showsSpeeds={showsSpeeds} />
+          <SwingSummary session={played} swings={live.swings} showsSpeeds={showsSpeeds} />
         ) : (
           <Placeholder
             icon="tennis-ball"

@@ -1,3 +1,4 @@
+import { scaleLinear } from 'd3-scale';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
@@ -6,24 +7,34 @@ import { countOf } from '../../helpers/format.helper';
 import { useWidth } from '../../hooks/useWidth';
 import { space } from '../../theme';
 
-const HEIGHT = 96;
 const MAX_STEP = 28;
 
-/** One bar for each swing, as tall as it was fast. */
-export function SwingBars({ swings, marksHits }) {
+// A workout's blocks stand a bar's width apart.
+function slotsOf(swings) {
+  let gaps = 0;
+  return swings.map((swing, index) => {
+    if (index > 0 && swing.block !== swings[index - 1].block) gaps += 1;
+    return index + gaps;
+  });
+}
+
+/** One bar for each swing, as tall as it was fast. With `marksHits`, a line shows `hitSpeedMps`. */
+export function SwingBars({ swings, marksHits, hitSpeedMps, height = 96, minSlots = 1 }) {
   const theme = useTheme();
   const [width, onLayout] = useWidth(4 * space.lg);
-  const step = Math.min(MAX_STEP, width / swings.length);
-  const fastestMps = fastestOf(swings).headSpeedMps;
+  const slots = slotsOf(swings);
+  const step = Math.min(MAX_STEP, width / Math.max(minSlots, (slots.at(-1) ?? 0) + 1));
+  const targetMps = marksHits ? hitSpeedMps : null;
+  const y = scaleLinear(
+    [0, Math.max(targetMps, fastestOf(swings)?.headSpeedMps ?? 0)],
+    [height, 2],
+  );
 
-  const bars = swings.map((swing, index) => ({
-    isLit: swing.hit || !marksHits,
-    path: `M${(index + 0.5) * step} ${HEIGHT}v${(-HEIGHT * swing.headSpeedMps) / fastestMps}`,
-  }));
+  const barOf = (swing, index) =>
+    `M${(slots[index] + 0.5) * step} ${height}V${y(swing.headSpeedMps)}`;
   const pathOf = (isLit) =>
-    bars
-      .filter((bar) => bar.isLit === isLit)
-      .map((bar) => bar.path)
+    swings
+      .map((swing, index) => ((swing.hit || !marksHits) === isLit ? barOf(swing, index) : ''))
       .join('');
 
   return (
@@ -33,7 +44,7 @@ export function SwingBars({ swings, marksHits }) {
       aria-label={`A bar for each of ${countOf(swings.length, 'swing')}`}
       onLayout={onLayout}
     >
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={height}>
         <Path
           d={pathOf(false)}
           stroke={theme.colors.outline}
@@ -41,6 +52,13 @@ export function SwingBars({ swings, marksHits }) {
           opacity={0.55}
         />
         <Path d={pathOf(true)} stroke={theme.colors.primary} strokeWidth={0.7 * step} />
+        {targetMps > 0 && (
+          <Path
+            d={`M0 ${y(targetMps)}H${width}`}
+            stroke={theme.colors.onSurface}
+            strokeDasharray="4 4"
+          />
+        )}
       </Svg>
     </View>
   );

@@ -1,38 +1,56 @@
-import { useTheme } from 'react-native-paper';
+import { Divider, useTheme } from 'react-native-paper';
+import { SPORT_LABELS, UNIT_LABELS } from '../../constants/labels.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
-import { averageOf, fastestOf, hitScoreOf } from '../../domain/swing/summary';
-import { formatCount, formatPercent } from '../../helpers/format.helper';
+import { fastestOf, hitScoreOf } from '../../domain/swing/summary';
+import { formatCount, formatDuration, nounFor } from '../../helpers/format.helper';
+import { useSettings } from '../../hooks/useSettings';
 import { Figure, SpeedFigure } from '../Figure';
 import { Legend } from '../Legend';
 import { Note } from '../Note';
 import { Panel } from '../Panel';
 import { Row } from '../Row';
+import { StrokeTable } from './StrokeTable';
 import { SwingBars } from './SwingBars';
 
-export function SwingSummary({ swings, kind, showsSpeeds }) {
+/** `session` is `{ id, kind, sport, practiceSec, hitSpeedMps }`, just played or from the history. */
+export function SwingSummary({ session, swings, showsSpeeds }) {
   const theme = useTheme();
+  const { units } = useSettings().settings;
   const { hits, tries } = hitScoreOf(swings);
-  const marksHits = SESSION_KINDS[kind].hasHits && tries > 0;
+  const marksHits = SESSION_KINDS[session.kind].hasHits && tries > 0;
 
   return (
     <Panel>
+      <Note variant="titleSmall">
+        {SPORT_LABELS[session.sport]} · {formatDuration(session.practiceSec)}
+      </Note>
       <Row>
-        <Figure variant="displayMedium" label="Swings" value={formatCount(swings.length)} />
-        {marksHits && (
-          <Figure variant="displayMedium" label="Hit rate" value={formatPercent(hits / tries)} />
+        <Figure
+          variant="displayMedium"
+          label={nounFor(swings.length, 'Swing')}
+          value={formatCount(swings.length)}
+        />
+        {showsSpeeds && (
+          <SpeedFigure variant="displayMedium" label="Best" swing={fastestOf(swings)} />
         )}
       </Row>
-      {showsSpeeds && (
-        <Row>
-          <SpeedFigure label="Best" swing={fastestOf(swings)} />
-          <SpeedFigure label="Average" swing={averageOf(swings)} />
-        </Row>
-      )}
-      <SwingBars swings={swings} marksHits={marksHits} />
+      <SwingBars
+        swings={swings}
+        marksHits={marksHits}
+        hitSpeedMps={session.hitSpeedMps}
+        height={72}
+      />
       {marksHits && (
-        <Legend entries={{ Hit: theme.colors.primary, Silent: theme.colors.outline }} />
+        <Legend entries={{ [`${hits} of ${tries} at hit speed`]: theme.colors.primary }} />
       )}
-      {showsSpeeds && <Note variant="bodySmall">Ball speeds are estimates for a clean hit.</Note>}
+      <Divider />
+      <StrokeTable session={session} swings={swings} showsSpeeds={showsSpeeds} />
+      {showsSpeeds && (
+        <Note variant="bodySmall">
+          Estimated ball speeds in {UNIT_LABELS[units]}. The change is in your average since last
+          time.
+        </Note>
+      )}
     </Panel>
   );
 }

@@ -4,6 +4,7 @@ import { range } from '../../domain/math';
 import { datesOf, weekdayOf } from '../../domain/progress/periods';
 import { countOf } from '../../helpers/format.helper';
 import { useDaysQuery } from '../../hooks/queries/useDaysQuery';
+import { useToday } from '../../hooks/useToday';
 import { styles } from '../../styles/stats.styles';
 import { dayTextOf, DayTile } from '../DayTile';
 import { Note } from '../Note';
@@ -14,6 +15,7 @@ const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
 function Grid({ month, days }) {
   const [selected, setSelected] = useState(null);
+  const today = useToday();
   const dayOn = (date) => days.find((day) => day.date === date);
   const textOf = (date) => dayTextOf(date, dayOn(date));
 
@@ -35,10 +37,11 @@ function Grid({ month, days }) {
           <Tappable
             key={date}
             aria-label={textOf(date)}
-            style={styles.column}
+            accessibilityHint={date === today ? 'Today' : undefined}
+            style={[styles.column, date === selected && styles.selectedDay]}
             onPress={() => setSelected(date === selected ? null : date)}
           >
-            <DayTile day={dayOn(date)} isMarked={date === selected}>
+            <DayTile day={dayOn(date)} isToday={date === today}>
               {index + 1}
             </DayTile>
           </Tappable>

@@ -19,18 +19,27 @@ const AXIS_TEXT = { fontFamily: fonts.regular, fontSize: 12, fill: colors.grey }
  * The axes of a period's graph, and a tap target for each bucket. `children({ x, y })` draws the
  * marks. The line above shows `summary`, or the value of the bucket that was tapped.
  */
-export function ChartFrame({ period, width, max, unitLabel, summary, valueTextOf, children }) {
+export function ChartFrame({
+  period,
+  width,
+  min = 0,
+  max,
+  unitLabel,
+  summary,
+  valueTextOf,
+  children,
+}) {
   const [selected, setSelected] = useState(null);
   const { unit, buckets } = period;
   const x = scaleBand(range(buckets.length), [PLOT.left, width])
     .paddingInner(0.3)
     .paddingOuter(0.15);
-  const y = scaleLinear([0, Math.max(max, 3)], [PLOT.bottom, PLOT.top]).nice(3);
+  const y = scaleLinear([min, Math.max(max, min + 3)], [PLOT.bottom, PLOT.top]).nice(3);
   const textOf = (index) => `${bucketTextOf(unit, buckets[index])}: ${valueTextOf(index)}`;
 
   return (
     <View>
-      <Note centered accessibilityLiveRegion="polite" style={styles.readout}>
+      <Note centered variant="titleSmall" accessibilityLiveRegion="polite" style={styles.readout}>
         {selected === null ? summary : textOf(selected)}
       </Note>
       <View>

@@ -1,80 +1,51 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ROUTES } from '../../constants/routes.constants';
-import { pageCountOf, periodOf } from '../../domain/progress/periods';
-import { useToday } from '../../hooks/useToday';
-import { Choices } from '../Choices';
-import { Chevron, ListRow } from '../ListRow';
+import { STROKE_LABELS } from '../../constants/labels.constants';
+import { ANY_STROKE } from '../../domain/progress/records';
+import { labelsOf } from '../../helpers/format.helper';
+import { useStrokeDaysQuery } from '../../hooks/queries/useStrokeDaysQuery';
+import { usePeriods } from '../../hooks/usePeriods';
+import { ChoiceStrip } from '../Choices';
 import { Panel } from '../Panel';
-import { Placeholder } from '../Placeholder';
-import { RowGroup } from '../RowGroup';
 import { CalendarPanel } from './CalendarPanel';
-import { Pager } from './Pager';
-import { periodTextOf } from './periodText';
+import { PeriodChoices, PeriodPager } from './PeriodPager';
 import { Records } from './Records';
 import { SpeedPanel } from './SpeedPanel';
 import { StrokeMixPanel } from './StrokeMixPanel';
 import { VolumeChart } from './VolumeChart';
 
-const PERIOD_LABELS = { day: 'Days', week: 'Weeks', month: 'Months' };
+function StrokeSpeeds({ periods, sport }) {
+  const [chosen, setChosen] = useState(null);
+  const played = Object.keys(useStrokeDaysQuery(sport).data ?? {});
+  const labels = { ...labelsOf(played, STROKE_LABELS), [ANY_STROKE]: 'All strokes' };
+  const stroke = chosen in labels ? chosen : Object.keys(labels)[0];
 
-export function Graphs({ firstDate }) {
-  const navigation = useNavigation();
-  const today = useToday();
-  const [{ unit, page }, setView] = useState({ unit: 'day', page: 0 });
+  return (
+    <SpeedPanel periods={periods} sport={sport} stroke={stroke}>
+      <ChoiceStrip label="Stroke" labels={labels} value={stroke} onChange={setChosen} />
+    </SpeedPanel>
+  );
+}
 
-  if (!firstDate) {
-    return (
-      <Placeholder
-        icon="chart-bar"
-        title="No graphs yet"
-        message="They start with your first swing."
-        actionLabel="Go to Home"
-        onAction={() => navigation.navigate(ROUTES.home)}
-      />
-    );
-  }
+const VolumePanel = ({ title, periods, field }) => (
+  <Panel title={title}>
+    <PeriodPager periods={periods}>
+      {(period, width) => <VolumeChart period={period} field={field} width={width} />}
+    </PeriodPager>
+  </Panel>
+);
 
-  // All the graphs of a period turn their pages together.
-  const periodAt = (index) => periodOf(unit, index, today);
-  const paging = {
-    page,
-    pageCount: pageCountOf(unit, firstDate, today),
-    title: periodTextOf(periodAt(page)),
-    onPage: (next) => setView({ unit, page: next }),
-  };
+export function Graphs({ firstDate, sport }) {
+  const periods = usePeriods(firstDate, 'day');
 
   return (
     <>
-      <Choices
-        label="Period"
-        labels={PERIOD_LABELS}
-        value={unit}
-        onChange={(next) => setView({ unit: next, page: 0 })}
-      />
-      <Panel title={`Swings by ${unit}`}>
-        <Pager key={unit} {...paging}>
-          {(index, width) => <VolumeChart period={periodAt(index)} field="swings" width={width} />}
-        </Pager>
-      </Panel>
-      <SpeedPanel unit={unit} paging={paging} periodAt={periodAt} />
-      <Panel title="Time practised">
-        <Pager key={unit} {...paging}>
-          {(index, width) => (
-            <VolumeChart period={periodAt(index)} field="practiceSec" width={width} />
-          )}
-        </Pager>
-      </Panel>
-      <StrokeMixPanel period={periodAt(page)} />
+      <PeriodChoices periods={periods} />
+      <StrokeSpeeds periods={periods} sport={sport} />
+      <VolumePanel title={`Swings by ${periods.unit}`} periods={periods} field="swings" />
+      <VolumePanel title="Time practised" periods={periods} field="practiceSec" />
+      <StrokeMixPanel period={periods.periodAt(periods.page)} />
       <CalendarPanel firstDate={firstDate} />
       <Records />
-      <RowGroup>
-        <ListRow
-          title="Session history"
-          right={<Chevron />}
-          onPress={() => navigation.navigate(ROUTES.history)}
-        />
-      </RowGroup>
     </>
   );
 }

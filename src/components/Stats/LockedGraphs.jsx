@@ -36,8 +36,8 @@ export function LockedGraphs() {
       </MaskedView>
       <Text variant="titleLarge">Watch your game grow</Text>
       <Note>
-        Pro adds graphs of your swings and speed, a practice calendar, your stroke mix, records and
-        every past session.
+        Pro shows whether each stroke is getting faster, with records, graphs, your spin and a
+        practice calendar.
       </Note>
       <ActionButton onPress={() => gate('graphs')}>Upgrade to Pro</ActionButton>
     </Panel>

@@ -1,5 +1,6 @@
 import { Text } from 'react-native-paper';
 import { SPORT_LABELS } from '../../constants/labels.constants';
+import { ANY_STROKE } from '../../domain/progress/records';
 import { SPORT_IDS } from '../../domain/sports';
 import { formatDate, formatSpeed } from '../../helpers/format.helper';
 import { useRecordsQuery } from '../../hooks/queries/useRecordsQuery';
@@ -9,26 +10,32 @@ import { QueryResult } from '../QueryResult';
 import { RowGroup } from '../RowGroup';
 import { SportIcon } from '../SportIcon';
 
-export function Records() {
+/** A record of `sport`: the one for `stroke`, or the sport's own. */
+export function RecordRow({ sport, stroke = ANY_STROKE, ...props }) {
   const { units } = useSettings().settings;
 
-  const rowOf = (sport, record) => (
-    <ListRow
-      key={sport}
-      left={<SportIcon sport={sport} />}
-      title={SPORT_LABELS[sport]}
-      detail={record ? formatDate(record.date) : 'No swings yet'}
-      right={record && <Text variant="titleLarge">{formatSpeed(record, units)}</Text>}
-    />
-  );
-
   return (
-    <QueryResult query={useRecordsQuery()}>
-      {(records) => (
-        <RowGroup title="Ball speed records">
-          {SPORT_IDS.map((sport) => rowOf(sport, records[sport]))}
-        </RowGroup>
+    <QueryResult query={useRecordsQuery(sport)} height={64}>
+      {({ [stroke]: record }) => (
+        <ListRow
+          detail={record ? formatDate(record.date) : 'None yet'}
+          right={record && <Text variant="titleLarge">{formatSpeed(record, units)}</Text>}
+          {...props}
+        />
       )}
     </QueryResult>
   );
 }
+
+export const Records = () => (
+  <RowGroup title="Ball speed records">
+    {SPORT_IDS.map((sport) => (
+      <RecordRow
+        key={sport}
+        sport={sport}
+        title={SPORT_LABELS[sport]}
+        left={<SportIcon sport={sport} />}
+      />
+    ))}
+  </RowGroup>
+);

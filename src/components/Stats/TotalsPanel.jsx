@@ -1,29 +1,39 @@
 import { Divider, ThemeProvider } from 'react-native-paper';
-import { formatCount } from '../../helpers/format.helper';
+import { formatCount, nounFor } from '../../helpers/format.helper';
+import { useStreakQuery } from '../../hooks/queries/useStreakQuery';
 import { charcoalTheme, colors } from '../../theme';
 import { Figure } from '../Figure';
 import { Panel } from '../Panel';
 import { Row } from '../Row';
+
+const Total = ({ noun, count }) => (
+  <Figure label={nounFor(count, noun)} value={formatCount(count)} />
+);
 
 const Streak = ({ label, days }) => (
   <Figure label={label} value={formatCount(days)} unit={days === 1 ? 'day' : 'days'} />
 );
 
 export function TotalsPanel({ totals }) {
+  const streak = useStreakQuery().data ?? 0;
+
   return (
     <ThemeProvider theme={charcoalTheme}>
       <Panel style={{ backgroundColor: colors.charcoal }}>
         <Row>
-          <Figure label="Swings" value={formatCount(totals.swings)} />
-          <Figure label="Sessions" value={formatCount(totals.sessions)} />
+          <Total noun="Swing" count={totals.swings} />
+          <Total noun="Session" count={totals.sessions} />
         </Row>
         <Row>
-          <Figure label="Workouts" value={formatCount(totals.workouts)} />
-          <Figure label="Days practised" value={formatCount(totals.days)} />
+          <Total noun="Workout" count={totals.workouts} />
+          <Figure
+            label={`${nounFor(totals.days, 'Day')} practised`}
+            value={formatCount(totals.days)}
+          />
         </Row>
         <Divider />
         <Row>
-          <Streak label="Current streak" days={totals.currentStreak} />
+          <Streak label="Current streak" days={streak} />
           <Streak label="Longest streak" days={totals.longestStreak} />
         </Row>
       </Panel>

@@ -8,7 +8,10 @@ export const tickTextOf = (unit, { from }) => dayjs(from).format(TICK_FORMATS[un
 
 export const bucketTextOf = (unit, { from }) => dayjs(from).format(BUCKET_FORMATS[unit]);
 
-export const periodTextOf = ({ unit, from, to }) =>
-  unit === 'month'
-    ? `${dayjs(from).format('MMM YYYY')} – ${dayjs(to).format('MMM YYYY')}`
-    : `${dayjs(from).format('D MMM')} – ${formatDate(to)}`;
+export function periodTextOf({ unit, from, to }) {
+  if (unit === 'month') {
+    return `${dayjs(from).format('MMM YYYY')} – ${dayjs(to).format('MMM YYYY')}`;
+  }
+  const start = dayjs(from).isSame(to, 'year') ? dayjs(from).format('D MMM') : formatDate(from);
+  return `${start} – ${formatDate(to)}`;
+}

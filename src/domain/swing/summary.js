@@ -10,8 +10,14 @@ export const averageOf = (swings) => ({
   saturated: swings.some((swing) => swing.saturated),
 });
 
+const isInEarnest = ({ effort }) => effort !== 'easy';
+
+/** The average without a workout's easy swings, or null if there are no others. */
+export const paceOf = (swings) =>
+  swings.some(isInEarnest) ? averageOf(swings.filter(isInEarnest)) : null;
+
 /** Whether speed was the point of a swing. */
-export const isScored = ({ stroke }) => !isTouchStroke(stroke);
+export const isScored = (swing) => isInEarnest(swing) && !isTouchStroke(swing.stroke);
 
 /** How many swings were `tries` at hit speed, and how many of those were `hits`. */
 export function hitScoreOf(swings) {

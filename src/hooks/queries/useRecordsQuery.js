@@ -1,5 +1,6 @@
 import { KEYS } from '../../constants/queries.constants';
-import { selectRecords } from '../../database/swings.sql';
+import { selectRecords } from '../../database/records.sql';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export const useRecordsQuery = () => useDatabaseQuery(KEYS.records, selectRecords);
+export const useRecordsQuery = (sport) =>
+  useDatabaseQuery(KEYS.records(sport), (db) => selectRecords(db, sport));

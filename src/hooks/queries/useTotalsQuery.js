@@ -1,12 +1,9 @@
 import { KEYS } from '../../constants/queries.constants';
-import { selectStreaks, selectTotals } from '../../database/days.sql';
-import { useToday } from '../useToday';
+import { selectLongestStreak, selectTotals } from '../../database/days.sql';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useTotalsQuery() {
-  const today = useToday();
-  return useDatabaseQuery(KEYS.totals(today), async (db) => ({
+export const useTotalsQuery = () =>
+  useDatabaseQuery(KEYS.totals, async (db) => ({
     ...(await selectTotals(db)),
-    ...(await selectStreaks(db, today)),
+    longestStreak: await selectLongestStreak(db),
   }));
-}

@@ -1,19 +1,25 @@
 import { useEffect } from 'react';
-import { FAILURES } from '../../constants/failures.constants';
 import { updateDayGoal } from '../../database/days.sql';
+import { dateOf } from '../../domain/progress/dates';
+import { currentSettings } from '../../stores/current';
 import { useCore } from '../useCore';
-import { useSettings } from '../useSettings';
-import { useToday } from '../useToday';
 
-/** Keeps today's record on the goal that applies, which also changes when Pro comes or goes. */
+/** Gives today the player's new goal. Nothing else changes a day's goal: no clock, and no lapse of Pro. */
 export function useGoalUpkeep() {
-  const { database, fail } = useCore();
-  const goal = useSettings().settings.goalSwings;
-  const date = useToday();
+  const core = useCore();
 
-  useEffect(() => {
-    database
-      .write((db) => updateDayGoal(db, { date, goal }))
-      .catch((error) => fail(FAILURES.settings, error));
-  }, [database, fail, date, goal]);
+  useEffect(
+    () =>
+      core.stores.settings.subscribe(({ settings }, before) => {
+        if (settings.goalSwings === before.settings.goalSwings) return;
+        const day = {
+          date: dateOf(core.services.clock.now()),
+          goal: currentSettings(core).goalSwings,
+        };
+        core
+          .save('settings', () => core.database.write((db) => updateDayGoal(db, day)))
+          .then(core.stores.reminder.getState().refresh);
+      }),
+    [core],
+  );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { Countdown } from '../../components/Session/Countdown';
 import { HaltReason } from '../../components/Session/HaltReason';
@@ -5,6 +7,7 @@ import { HittingReadout } from '../../components/Session/HittingReadout';
 import { SessionControls } from '../../components/Session/SessionControls';
 import { SessionHeading } from '../../components/Session/SessionHeading';
 import { SessionSummary } from '../../components/Session/SessionSummary';
+import { SpeakSpeedSwitch } from '../../components/Session/SpeakSpeedSwitch';
 import { StrokePicker } from '../../components/Session/StrokePicker';
 import { LEVEL_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
@@ -19,6 +22,8 @@ import { useTouchGuard } from '../../hooks/useTouchGuard';
 import { isCountingDown } from '../../reducers/run.reducer';
 import { hittingMode } from '../../session/modes/hittingMode';
 
+const ROOMY_BODY_DP = 500;
+
 export function HittingScreen({ route, navigation }) {
   const { kind } = route.params;
   const { session, live } = useSession((settings) => hittingMode(kind, settings));
@@ -28,6 +33,8 @@ export function HittingScreen({ route, navigation }) {
   const { isPro } = useAccess();
   const { swingsLeft } = useAllowance();
   const guard = useTouchGuard(session);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const isRoomy = bodyHeight >= ROOMY_BODY_DP * useWindowDimensions().fontScale;
   const leave = useLeave();
   const onBackFrom = { [PHASES.stopped]: leave, [PHASES.finished]: offerPro };
   useBackGuard(session, onBackFrom[run.phase] ?? session.stop);
@@ -69,13 +76,14 @@ export function HittingScreen({ route, navigation }) {
         sport={sport}
         title={title}
         detail={kind === 'rally' ? 'Every swing counts' : freeDetail}
+        action={kind === 'free' && <SpeakSpeedSwitch guard={guard} />}
       />
-      <ScreenBody>
+      <ScreenBody onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
         <HaltReason run={run} />
         {isCountingDown(run) ? (
           <Countdown run={run} />
         ) : (
-          <HittingReadout session={session} live={live} />
+          <HittingReadout session={session} live={live} isRoomy={isRoomy} />
         )}
       </ScreenBody>
       <ScreenFooter>

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { Note } from '../../components/Note';
 import { Screen, ScreenBody } from '../../components/Screen';
+import { DataSettings } from '../../components/Settings/DataSettings';
 import { FeedbackSettings } from '../../components/Settings/FeedbackSettings';
 import { GoalSettings } from '../../components/Settings/GoalSettings';
 import { PrivacySettings } from '../../components/Settings/PrivacySettings';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         <SwingSettings />
         <FeedbackSettings />
         <SubscriptionSettings />
+        <DataSettings />
         <PrivacySettings />
         <Note variant="bodySmall" centered>
           Thwock {Constants.expoConfig?.version}

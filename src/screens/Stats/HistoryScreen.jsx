@@ -1,19 +1,18 @@
-import { useState } from 'react';
 import { Text } from 'react-native-paper';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/PagedList';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { SportIcon } from '../../components/SportIcon';
-import { PastSessionSheet, sessionTitleOf } from '../../components/Stats/PastSessionSheet';
+import { sessionDetailOf, sessionTitleOf } from '../../components/Stats/sessionText';
 import { TopBar } from '../../components/TopBar';
+import { ROUTES } from '../../constants/routes.constants';
 import { countOf } from '../../helpers/format.helper';
 import { useSessionsQuery } from '../../hooks/queries/useSessionsQuery';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 
-export function HistoryScreen() {
+export function HistoryScreen({ navigation }) {
   const { formatMoment } = useTimeFormat();
-  const [openSession, setOpenSession] = useState(null);
 
   return (
     <Screen>
@@ -27,15 +26,12 @@ export function HistoryScreen() {
           <ListRow
             left={<SportIcon sport={session.sport} />}
             title={sessionTitleOf(session)}
-            detail={formatMoment(session.startedAt)}
+            detail={sessionDetailOf(session, formatMoment)}
             right={<Text variant="titleSmall">{countOf(session.swingCount, 'swing')}</Text>}
-            onPress={() => setOpenSession(session)}
+            onPress={() => navigation.navigate(ROUTES.pastSession, { session })}
           />
         )}
       />
-      {openSession && (
-        <PastSessionSheet session={openSession} onDismiss={() => setOpenSession(null)} />
-      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { whip } from '../../../dev/motion/strokes';
 import { comeBackAt, launchApp, openApp, restartApp, setUpPhone } from '../../support/app';
+import { launchWithHistory, swingOn, swingsOn } from '../../support/history';
 import { find, openTab, practise, startSession, swing, tap, whips } from '../../support/player';
 
 test('the chosen sport is still chosen after a restart', async () => {
@@ -32,7 +33,7 @@ test('the level picked in the first guide applies to the session that follows', 
 
   await swing(phone, whip());
 
-  expect(find('Silent. Loosen up and whip it')).toBeVisible();
+  expect(find('Silent. Whip it!')).toBeVisible();
 });
 
 test('the guide comes only before the first session', async () => {
@@ -66,4 +67,21 @@ test('a new goal applies from today, and past days keep theirs', async () => {
     { goal: 20 },
     { goal: 40 },
   ]);
+});
+
+test('setting the clock back leaves a day’s goal as it was', async () => {
+  const phone = await launchWithHistory(swingsOn('2027-03-09', Array(20).fill(20)), {
+    settings: { goalSwings: 40 },
+  });
+
+  await comeBackAt(phone, '2027-03-09 22:00');
+
+  expect(find('Goal reached')).toBeVisible();
+  expect(phone.sqlite.query('SELECT goal FROM days')).toEqual([{ goal: 20 }]);
+});
+
+test('Home shows the streak', async () => {
+  await launchWithHistory([swingOn('2027-03-08'), swingOn('2027-03-09')]);
+
+  expect(find('2-day streak')).toBeVisible();
 });

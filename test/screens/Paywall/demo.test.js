@@ -57,7 +57,7 @@ test('a stroke that Stop settles can be the one that ends the demo', async () =>
 
   await tap('Stop');
 
-  expect(find('Swings: 1')).toBeVisible();
+  expect(find('Swing: 1')).toBeVisible();
   expect(screen.queryByText('Keep going')).toBeNull();
 });
 

@@ -88,6 +88,9 @@ test('a damaged replay can be deleted with its blob', async () => {
 test('where GL fails, the numbers and the curve still show', async () => {
   await recordReplay(await launchApp());
   expectWarnings(/is not a function|THREE.Clock/);
+  fireEvent(find(/Your forehand/), 'layout', {
+    nativeEvent: { layout: { width: 360, height: 400 } },
+  });
   const canvas = find(/Your forehand/)
     .findAll((node) => node.type === 'View' && node.props.onLayout)
     .at(-1);

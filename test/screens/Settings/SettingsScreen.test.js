@@ -1,6 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
 import { whip } from '../../../dev/motion/strokes';
-import { FAILURES } from '../../../src/constants/failures.constants';
 import { PRODUCT_IDS } from '../../../src/domain/access/entitlement';
 import { launchApp, NO_DEMO } from '../../support/app';
 import { fillDisk, find, openTab, practise, tap, type } from '../../support/player';
@@ -57,5 +56,5 @@ test('a setting that cannot be saved says so', async () => {
   const phone = await openSettings();
   fillDisk(phone);
   await tap('mph');
-  expect(find(FAILURES.settings)).toBeOnTheScreen();
+  expect(find('Couldn’t save your settings yet. Your phone’s storage is full.')).toBeOnTheScreen();
 });

@@ -1,16 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
-import { NO_DEMO, openApp, setUpPhone, wait } from '../../support/app';
-import { saveSwings, swingOn } from '../../support/history';
+import { NO_DEMO, TODAY, wait } from '../../support/app';
+import { openStats, swingOn, swingsOn } from '../../support/history';
 import { find, openTab, practise, tap, whips } from '../../support/player';
-
-async function openStats(swings, options) {
-  const phone = await setUpPhone(options);
-  await saveSwings(phone.sqlite, swings);
-  await openApp(phone);
-  await openTab('Stats');
-  return phone;
-}
 
 const history = () => [
   swingOn('2027-03-01'),
@@ -72,6 +64,7 @@ test('scrolling sideways goes back a period', async () => {
 
 test('the speed trend keeps the "≥" of a saturated swing', async () => {
   await openStats(history());
+  await tap('All strokes');
   await tap('Racket speed');
   expect(find('Tue 9 Mar: best ≥ 69 km/h, average ≥ 54 km/h')).toBeVisible();
 });
@@ -101,8 +94,32 @@ test('hidden Stats read nothing during a session, and catch up when shown', asyn
   phone.sqlite.statements.length = 0;
 
   await practise(phone, whips(2));
-  expect(phone.sqlite.statements.join()).not.toMatch(/dayStrokes|total\(/);
+  expect(phone.sqlite.statements.join()).not.toMatch(/json_each|total\(/);
 
   await openTab('Stats');
   expect(find('Swings: 6')).toBeVisible();
+});
+
+test('the speed trend headlines one stroke’s change over the period', async () => {
+  await openStats([
+    ...swingsOn('2027-03-05', [18]),
+    ...swingsOn(TODAY, [20]),
+    swingOn(TODAY, { stroke: 'dink', peakAngVel: 4 }),
+  ]);
+
+  expect(find('Up 5 km/h since Fri')).toBeVisible();
+});
+
+test('a period that spans New Year names both years', async () => {
+  await openStats([swingOn('2027-01-05')], { at: '2027-01-08 10:00' });
+
+  await tap('Weeks');
+
+  expect(find('30 Nov 2026 – 10 Jan 2027')).toBeVisible();
+});
+
+test('the calendar marks today', async () => {
+  await openStats(history());
+
+  expect(screen.getByHintText('Today')).toHaveAccessibleName('10 Mar 2027: no practice');
 });

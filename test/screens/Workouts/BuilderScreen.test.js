@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { whip } from '../../../dev/motion/strokes';
-import { FAILURES } from '../../../src/constants/failures.constants';
 import { launchApp, launchPro, NO_DEMO } from '../../support/app';
 import { fillDisk, find, openTab, pressBack, swing, tap, type } from '../../support/player';
 import {
@@ -92,7 +91,7 @@ test('a failed save says so, and keeps the workout in the builder', async () => 
 
   await tap('Save');
 
-  expect(find(FAILURES.change)).toBeOnTheScreen();
+  expect(find('Couldn’t save that change. Your phone’s storage is full.')).toBeOnTheScreen();
   expect(find('Name')).toHaveDisplayValue('Mine copy');
 });
 
@@ -127,7 +126,7 @@ test('deleting a workout leaves its past sessions', async () => {
   await tap('Delete');
 
   await openTab('Stats');
-  expect(find('Workouts: 1')).toBeVisible();
+  expect(find('Workout: 1')).toBeVisible();
   await tap('Session history');
   expect(find('Mine')).toBeVisible();
 });

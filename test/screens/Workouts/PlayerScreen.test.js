@@ -88,7 +88,7 @@ test('a finished workout counts in Stats', async () => {
   await swing(phone, whips(2));
   await tap('Done');
   await openTab('Stats');
-  expect(find('Workouts: 1')).toBeVisible();
+  expect(find('Workout: 1')).toBeVisible();
 });
 
 test('a workout ended early counts only its swings', async () => {
