@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { overheadIn, SPORT_IDS, strokesIn } from '../src/domain/sports';
 import { headSpeedOf, hitAngVelOf, isClipped } from '../src/domain/swing/speed';
 import { swingOf } from '../src/domain/swing/swing';
-import { BUILT_IN_WORKOUTS } from '../src/domain/workout/builtInWorkouts';
+import { builtInWorkoutsOf } from '../src/domain/workout/builtInWorkouts';
 import { COMMON_RANGE_RAD_S } from './motion/motion';
 import { seededRandom } from './seededRandom';
 
@@ -61,8 +61,7 @@ export async function addSampleHistory(db, { clock, ids }, days) {
     const session = {
       id: ids.next(),
       kind,
-      workout:
-        kind === 'workout' ? pick(BUILT_IN_WORKOUTS.filter((each) => each.sport === sport)) : null,
+      workout: kind === 'workout' ? pick(builtInWorkoutsOf(sport)) : null,
       startedAt: momentOf(addDays(dateOf(clock.now()), -back), '17:30'),
       hitSpeedMps: headSpeedOf(hitAngVelOf({ ...DEFAULT_SETTINGS, sport }), sport),
     };

@@ -38,3 +38,14 @@ export function Confirmation({
     </Portal>
   );
 }
+
+export const DiscardQuestion = ({ onDiscard, onKeep }) => (
+  <Confirmation
+    title="Discard your changes?"
+    message="They haven’t been saved."
+    confirmLabel="Discard"
+    cancelLabel="Keep editing"
+    onConfirm={onDiscard}
+    onCancel={onKeep}
+  />
+);

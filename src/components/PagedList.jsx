@@ -1,4 +1,5 @@
 import { FlatList } from 'react-native';
+import { loadMoreOf } from '../hooks/queries/useDatabaseQuery';
 import { styles } from '../styles/layout.styles';
 import { Panel } from './Panel';
 import { QueryResult } from './QueryResult';
@@ -11,7 +12,7 @@ export function PagedList({ query, header, empty, renderRow }) {
       renderItem={({ item, index }) => <Panel flush>{renderRow(item, index)}</Panel>}
       ListHeaderComponent={header}
       ListEmptyComponent={<QueryResult query={query}>{() => empty}</QueryResult>}
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={() => loadMoreOf(query)}
       contentContainerStyle={styles.list}
     />
   );

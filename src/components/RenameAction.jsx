@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { nameSchema } from '../domain/typedInput';
 import { IconAction } from './IconAction';
-import { OneFieldForm } from './OneFieldForm';
-import { Sheet } from './Sheet';
+import { OneFieldSheet } from './OneFieldSheet';
 
 /** A pencil that asks for a new name. `onRename(name, onDone)` saves it. */
 export function RenameAction({ label = 'Rename', title, name, onRename }) {
@@ -13,15 +12,14 @@ export function RenameAction({ label = 'Rename', title, name, onRename }) {
     <>
       <IconAction icon="pencil-outline" label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet holdsTyping title={title} onDismiss={close}>
-          <OneFieldForm
-            autoFocus
-            label="Name"
-            schema={nameSchema}
-            initialText={name}
-            onSubmit={(next) => onRename(next, close)}
-          />
-        </Sheet>
+        <OneFieldSheet
+          title={title}
+          label="Name"
+          schema={nameSchema}
+          initialText={name}
+          onSubmit={(next) => onRename(next, close)}
+          onDismiss={close}
+        />
       )}
     </>
   );

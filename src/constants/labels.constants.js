@@ -1,5 +1,6 @@
 import { PRODUCT_IDS } from '../domain/access/entitlement';
 import { AUTO } from '../domain/sports';
+import { CALLED, MIXED } from '../domain/workout/blocks';
 
 export const SPORT_LABELS = { tennis: 'Tennis', padel: 'Padel', pickleball: 'Pickleball' };
 
@@ -13,6 +14,10 @@ export const STROKE_LABELS = {
 };
 
 export const PICK_LABELS = { [AUTO]: 'Auto', ...STROKE_LABELS };
+
+export const BLOCK_LABELS = { ...STROKE_LABELS, [MIXED]: 'Mixed', [CALLED]: 'Called' };
+
+export const EFFORT_LABELS = { easy: 'Easy', match: 'Match pace', flatOut: 'Flat out' };
 
 export const SPIN_LABELS = { topspin: 'Topspin', flat: 'Flat', slice: 'Slice' };
 

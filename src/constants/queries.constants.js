@@ -18,5 +18,7 @@ export const KEYS = {
   replayModel: (id, stroke) => ['replayModel', id, stroke],
   workouts: (sport) => ['workouts', sport],
   ownSounds: ['ownSounds'],
-  plans: ['plans'],
+  lastDone: (workoutId) => ['lastDone', workoutId],
+  plan: (sport) => ['plan', sport],
+  products: ['products'],
 };

@@ -10,6 +10,7 @@ export const ROUTES = {
   viewer: 'ReplayViewer',
   player: 'WorkoutPlayer',
   builder: 'WorkoutBuilder',
+  plan: 'Plan',
   history: 'History',
   pastSession: 'PastSession',
   stroke: 'Stroke',

@@ -27,6 +27,7 @@ export const ACTIONS = {
 
 /** What a reducer says has happened, for the session to act on. */
 export const TRANSITIONS = {
+  opened: 'opened',
   secondBegan: 'secondBegan',
   workBegan: 'workBegan',
   restBegan: 'restBegan',

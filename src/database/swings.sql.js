@@ -6,11 +6,12 @@ import { SPEED_COLUMNS, sql, withBooleans } from './sql';
 const insertSwing = (db, sessionNumber, swing) =>
   db.run(sql`
     INSERT INTO swings (id, sessionNumber, sport, stroke, at, date, peakAngVel, headSpeedMs,
-                        ballSpeedMs, saturated, hit, measuredStroke, spin, pathDeg, faceDeg)
+                        ballSpeedMs, saturated, hit, measuredStroke, spin, pathDeg, faceDeg,
+                        block, effort, isTest)
     VALUES (${swing.id}, ${sessionNumber}, ${swing.sport}, ${swing.stroke}, ${swing.at},
             ${swing.date}, ${swing.peakAngVel}, ${swing.headSpeedMps}, ${swing.ballSpeedMps},
             ${swing.saturated}, ${swing.hit}, ${swing.measuredStroke}, ${swing.spin},
-            ${swing.pathDeg}, ${swing.faceDeg})`);
+            ${swing.pathDeg}, ${swing.faceDeg}, ${swing.block}, ${swing.effort}, ${swing.isTest})`);
 
 /**
  * Stores swings of one date, and the time that they took. A session's first swing creates its row,
@@ -18,11 +19,13 @@ const insertSwing = (db, sessionNumber, swing) =>
  */
 export async function saveSwings(db, { session, swings, goal, seconds = 0 }) {
   const { sport, date, at } = swings.at(-1);
+  const { workout } = session;
   const { number } = await db.first(sql`
     INSERT INTO sessions (id, kind, sport, date, startedAt, endedAt, swingCount, hitSpeedMs,
-                          workoutId, workoutName)
+                          workoutId, workoutName, planId)
     VALUES (${session.id}, ${session.kind}, ${sport}, ${date}, ${session.startedAt}, ${at},
-            ${swings.length}, ${session.hitSpeedMps}, ${session.workout?.id}, ${session.workout?.name})
+            ${swings.length}, ${session.hitSpeedMps}, ${workout?.id}, ${workout?.name},
+            ${workout?.planId})
     ON CONFLICT (id) DO UPDATE SET swingCount = swingCount + excluded.swingCount
     RETURNING number`);
 
@@ -45,9 +48,10 @@ export async function deleteSwing(db, { id, sessionNumber, date }) {
 
 export async function selectSessionSwings(db, sessionNumber) {
   const rows = await db.all(sql`
-    SELECT id, sessionNumber, sport, stroke, measuredStroke, spin, at, date, hit, ${SPEED_COLUMNS}
+    SELECT id, sessionNumber, sport, stroke, measuredStroke, spin, at, date, hit, ${SPEED_COLUMNS},
+           block, effort, isTest
     FROM swings WHERE sessionNumber = ${sessionNumber} ORDER BY rowid`);
-  return rows.map(withBooleans('saturated', 'hit'));
+  return rows.map(withBooleans('saturated', 'hit', 'isTest'));
 }
 
 /** For each stroke, its swings in the last session before this one that had any. */

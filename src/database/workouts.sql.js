@@ -1,15 +1,17 @@
-import { sql } from './sql';
+import { PAGE_SIZE, sql } from './sql';
 
 /** The player's own workouts for a sport, newest first. */
-export async function selectWorkouts(db, sport) {
+export async function selectWorkoutPage(db, after, sport) {
   const rows = await db.all(sql`
-    SELECT workouts.id, name, sport, json_group_array(
-      json_object('id', blocks.id, 'stroke', stroke, 'type', type, 'target', target,
-                  'restSec', restSec)
-      ORDER BY position
+    SELECT number, id, name, sport, (
+      SELECT json_group_array(
+        json_object('id', id, 'stroke', stroke, 'effort', effort, 'type', type, 'target', target,
+                    'restSec', restSec)
+        ORDER BY position
+      ) FROM workoutBlocks WHERE workoutId = workouts.id
     ) AS blocks
-    FROM workouts JOIN workoutBlocks AS blocks ON workoutId = workouts.id
-    WHERE sport = ${sport} GROUP BY number ORDER BY number DESC`);
+    FROM workouts WHERE sport = ${sport} AND number < ${after.number}
+    ORDER BY number DESC LIMIT ${PAGE_SIZE}`);
 
   return rows.map((row) => ({
     ...row,
@@ -26,9 +28,9 @@ export async function saveWorkout(db, { id, name, sport, blocks }) {
   await db.run(sql`DELETE FROM workoutBlocks WHERE workoutId = ${id}`);
   for (const [position, block] of blocks.entries()) {
     await db.run(sql`
-      INSERT INTO workoutBlocks (id, workoutId, position, stroke, type, target, restSec)
-      VALUES (${block.id}, ${id}, ${position}, ${block.stroke}, ${block.type}, ${block.target},
-              ${block.restSec})`);
+      INSERT INTO workoutBlocks (id, workoutId, position, stroke, effort, type, target, restSec)
+      VALUES (${block.id}, ${id}, ${position}, ${block.stroke}, ${block.effort}, ${block.type},
+              ${block.target}, ${block.restSec})`);
   }
 }
 

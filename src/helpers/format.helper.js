@@ -36,6 +36,10 @@ export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 export const riseTextOf = (change, textOf = String) =>
   change === 0 ? 'level' : `${change > 0 ? 'up' : 'down'} ${textOf(Math.abs(change))}`;
 
+/** "up 3 on last week", "level with last time" */
+export const comparisonOf = (change, earlier, textOf) =>
+  `${riseTextOf(change, textOf)} ${change === 0 ? 'with' : 'on'} ${earlier}`;
+
 /** What a replay is called until it is renamed. */
 export const replayNameOf = ({ sport, stroke }) => `${SPORT_LABELS[sport]} ${stroke}`;
 
@@ -54,9 +58,6 @@ export const nounFor = (count, noun) => (count === 1 ? noun : `${noun}s`);
 
 /** "1 swing", "1,200 swings" */
 export const countOf = (count, noun) => `${formatCount(count)} ${nounFor(count, noun)}`;
-
-/** "Backhands" */
-export const strokesOf = ({ stroke }) => `${STROKE_LABELS[stroke]}s`;
 
 export const formatPercent = (share) => `${Math.round(share * 100)}%`;
 

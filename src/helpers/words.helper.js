@@ -1,5 +1,5 @@
 import { shownSpeedOf } from '../domain/swing/units';
-import { capitalised } from './format.helper';
+import { capitalised, nounFor } from './format.helper';
 
 // Speech engines read digits in the phone's own language, so the coach is given words.
 
@@ -9,7 +9,7 @@ const UNDER_TWENTY = (
 ).split(' ');
 const TENS = 'zero ten twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 
-/** A whole number from 0 to 999. */
+/** A whole number. Past 999 it goes on in hundreds: "twelve hundred". */
 export function inWords(number) {
   if (number < 20) return UNDER_TWENTY[number];
   if (number < 100) {
@@ -19,6 +19,12 @@ export function inWords(number) {
   const hundreds = `${inWords(Math.floor(number / 100))} hundred`;
   return number % 100 === 0 ? hundreds : `${hundreds} and ${inWords(number % 100)}`;
 }
+
+/** "one minute", "twenty seconds" */
+export const countInWords = (count, noun) => `${inWords(count)} ${nounFor(count, noun)}`;
+
+export const withNumbersInWords = (text) =>
+  text.replace(/\b\d{1,3}\b/g, (digits) => inWords(Number(digits)));
 
 export function ballSpeedInWords(speeds, units) {
   const words = inWords(shownSpeedOf(speeds, units));

@@ -10,6 +10,7 @@ export function useRecorder() {
   const { appState, crashReports, ids, recorder, soundFiles } = useCore().services;
   const { run, isBusy } = useOneAtATime();
   const [{ take, problem }, setResult] = useState({});
+  const [secondsLeft, setSecondsLeft] = useState(null);
   const loudness = useSharedValue(0);
   const stopper = useRef(null);
   const unmounted = useUnmountSignal();
@@ -29,6 +30,7 @@ export function useRecorder() {
     const levels = [];
     function onLevel(level) {
       levels.push(level);
+      setSecondsLeft(Math.max(1, Math.ceil((MAX_TAKE_MS - level.tMs) / 1000)));
       loudness.set(loudnessOf(level.db));
     }
     const uri = await recordWhileActive({ maxMs: MAX_TAKE_MS, signal, onLevel });
@@ -43,6 +45,7 @@ export function useRecorder() {
     run(async () => {
       stopper.current = new AbortController();
       setResult({});
+      setSecondsLeft(MAX_TAKE_MS / 1000);
       try {
         setResult(await recordTake(stopper.current.signal));
       } catch (error) {
@@ -62,5 +65,5 @@ export function useRecorder() {
     [take, soundFiles],
   );
 
-  return { isRecording: isBusy, take, problem, loudness, record, stop };
+  return { isRecording: isBusy, secondsLeft, take, problem, loudness, record, stop };
 }

@@ -16,6 +16,7 @@ import { HistoryScreen } from '../screens/Stats/HistoryScreen';
 import { PastSessionScreen } from '../screens/Stats/PastSessionScreen';
 import { StrokeScreen } from '../screens/Stats/StrokeScreen';
 import { BuilderScreen } from '../screens/Workouts/BuilderScreen';
+import { PlanScreen } from '../screens/Workouts/PlanScreen';
 import { PlayerScreen } from '../screens/Workouts/PlayerScreen';
 import { charcoalTheme, colors } from '../theme';
 import { Tabs } from './Tabs';
@@ -23,6 +24,8 @@ import { Tabs } from './Tabs';
 const Stack = createNativeStackNavigator();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+
+const SESSION_ROUTES = [ROUTES.hitting, ROUTES.capture, ROUTES.player];
 
 const inCharcoal = ({ children }) => (
   <ThemeProvider theme={charcoalTheme}>{children}</ThemeProvider>
@@ -37,9 +40,12 @@ export function RootStack() {
 
   useEffect(
     () =>
-      reminders.onTap(() =>
-        navigation.navigate(ROUTES.tabs, { screen: ROUTES.home }, { pop: true }),
-      ),
+      reminders.onTap(() => {
+        const isInSession = navigation
+          .getRootState()
+          .routes.some(({ name }) => SESSION_ROUTES.includes(name));
+        if (!isInSession) navigation.navigate(ROUTES.tabs, { screen: ROUTES.home }, { pop: true });
+      }),
     [navigation, reminders],
   );
 
@@ -52,6 +58,7 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={Tabs} />
         <Stack.Screen name={ROUTES.builder} component={BuilderScreen} />
+        <Stack.Screen name={ROUTES.plan} component={PlanScreen} />
         <Stack.Screen name={ROUTES.history} component={HistoryScreen} />
         <Stack.Screen name={ROUTES.pastSession} component={PastSessionScreen} />
         <Stack.Screen name={ROUTES.stroke} component={StrokeScreen} />

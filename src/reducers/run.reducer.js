@@ -22,6 +22,9 @@ export const isRunning = ({ phase }) =>
 
 export const isOver = ({ phase }) => phase === PHASES.stopped || phase === PHASES.finished;
 
+/** A second that has begun counts. The steady clock's fractions of a millisecond do not. */
+export const wholeSecondsOf = (ms) => Math.max(1, Math.ceil(Math.round(ms) / 1000));
+
 export const entered = (run, phase, deadlineMs = Infinity) => ({ ...run, phase, deadlineMs });
 
 export const noted = (run, type, details) => ({
@@ -64,7 +67,7 @@ export function runReducerOf(handlers, onDeadline) {
     const before = { ...run, transitions: [] };
     const after = caughtUp(handled(caughtUp(before, nowMs), action), nowMs);
     const secondsLeft =
-      after.deadlineMs === Infinity ? null : Math.ceil((after.deadlineMs - nowMs) / 1000);
+      after.deadlineMs === Infinity ? null : wholeSecondsOf(after.deadlineMs - nowMs);
 
     // Most ticks change nothing that shows, and must not cause a render.
     if (after === before && secondsLeft === run.secondsLeft) return run;

@@ -14,6 +14,11 @@ import { blockIndexAt, workMsOf } from './workoutRun';
 
 // How a workout moves on. workoutRun.js describes its state.
 
+const start = (run, { nowMs }) =>
+  run.phase === PHASES.ready
+    ? noted(started(run, nowMs, run.openingSec), TRANSITIONS.opened)
+    : started(run, nowMs);
+
 function begin(run, { phase, leftMs }, atMs) {
   const next = entered(run, phase, atMs + leftMs);
   if (phase === PHASES.rest) return noted(next, TRANSITIONS.restBegan);
@@ -59,10 +64,10 @@ function countRep(run, { swing, clip, atMs, nowMs }) {
   const index = blockIndexAt(run, atMs);
   if (index === null) return run;
 
-  const { type, target } = run.blocks[index];
+  const { type, target, effort, isTest } = run.blocks[index];
   const reps = run.reps.with(index, run.reps[index] + 1);
   const counted = noted({ ...run, reps }, TRANSITIONS.swingCounted, {
-    swing: { ...swing, block: index },
+    swing: { ...swing, block: index, effort, isTest },
     clip,
   });
 
@@ -74,7 +79,7 @@ function countRep(run, { swing, clip, atMs, nowMs }) {
 
 export const workoutReducer = runReducerOf(
   {
-    [ACTIONS.start]: (run, { nowMs }) => started(run, nowMs),
+    [ACTIONS.start]: start,
     [ACTIONS.swing]: countRep,
     [ACTIONS.skip]: (run, { nowMs }) => (isRunning(run) ? endPhase(run, nowMs) : run),
     [ACTIONS.pause]: (run, action) => paused(interrupt(run, action.nowMs), action),

@@ -1,7 +1,9 @@
-import { PHASES } from '../constants/session.constants';
+import { COUNTDOWN_SEC, PHASES } from '../constants/session.constants';
 import { clamp, sum } from '../domain/math';
+import { AUTO, GROUNDSTROKES } from '../domain/sports';
+import { CALLED, MIXED } from '../domain/workout/blocks';
 import { workSecOf } from '../domain/workout/workout';
-import { INITIAL_RUN } from './run.reducer';
+import { INITIAL_RUN, wholeSecondsOf } from './run.reducer';
 
 /**
  * A workout in play, and the questions that can be asked of it. Beside what every run holds:
@@ -10,9 +12,17 @@ import { INITIAL_RUN } from './run.reducer';
  *   upNext   the phase that the countdown leads to, with the time that is left of it
  *   spans    the stretches of time in which strokes are reps, each with its block
  *   reps     the count for each block
+ *   sides    a random list of forehands and backhands, which called blocks go through
+ *
+ * The first countdown takes `openingSec`, to leave room for the coach's opening.
  */
-export const initialWorkoutRun = (blocks) => ({
+export const initialWorkoutRun = (
+  blocks,
+  { sides = GROUNDSTROKES, openingSec = COUNTDOWN_SEC } = {},
+) => ({
   ...INITIAL_RUN,
+  sides,
+  openingSec,
   blocks,
   index: 0,
   upNext: { phase: PHASES.work, leftMs: workMsOf(blocks[0]) },
@@ -34,7 +44,15 @@ export function blockIndexAt({ blocks, spans, reps }, ms) {
   return type === 'reps' && reps[span.index] >= target ? null : span.index;
 }
 
-export const workoutPickAt = (run, ms) => run.blocks[blockIndexAt(run, ms)]?.stroke ?? null;
+/** The side that a called block wants next. */
+export const calledSideOf = ({ blocks, sides, reps }) =>
+  sides[sum(reps.filter((_, index) => blocks[index].stroke === CALLED)) % sides.length];
+
+export function workoutPickAt(run, ms) {
+  const stroke = run.blocks[blockIndexAt(run, ms)]?.stroke ?? null;
+  if (stroke === CALLED) return calledSideOf(run);
+  return stroke === MIXED ? AUTO : stroke;
+}
 
 export const workedSecOf = (run, index) =>
   sum(spansOf(run, index).map(({ fromMs, toMs }) => Math.min(toMs, run.nowMs) - fromMs)) / 1000;
@@ -63,5 +81,5 @@ export const countsAsFinished = (run) =>
 /** The phase that is under way, or in a pause the one that it interrupted. */
 export const stageOf = ({ phase, secondsLeft, upNext }) =>
   phase === PHASES.paused
-    ? { phase: upNext.phase, secondsLeft: Math.ceil(upNext.leftMs / 1000) }
+    ? { phase: upNext.phase, secondsLeft: wholeSecondsOf(upNext.leftMs) }
     : { phase, secondsLeft };

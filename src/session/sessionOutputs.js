@@ -56,7 +56,12 @@ export function createSessionOutputs(core, { mode, session, settings, live }) {
 
   function actOn(transition) {
     const { speakSpeed } = stores.settings.getState().settings;
-    const context = { ...outputs, ...live.getState(), settings: { ...settings, speakSpeed } };
+    const context = {
+      ...outputs,
+      ...live.getState(),
+      workout: mode.workout,
+      settings: { ...settings, speakSpeed },
+    };
     COMMON_EFFECTS[transition.type]?.(context, transition);
     mode.effects[transition.type]?.(context, transition);
   }

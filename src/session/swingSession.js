@@ -24,6 +24,7 @@ const TICKS_TO_FAIL = 15;
  *   initialRun, reducer   its state machine, built on reducers/run.reducer.js
  *   pickAt(run, ms)       what a stroke at that moment is taken for, or null if it does not count
  *   effects               for each transition, `(context, transition)`; see sessionOutputs.js
+ *   selectPast(db)        optional: what its result is set against
  *
  * Settings are fixed at the start, so a session outlasts the demo or a lapse of Pro.
  */
@@ -134,6 +135,11 @@ export function createSwingSession(core, mode) {
     feed.stop();
   }
 
+  const selectPast = async (db) => ({
+    records: await selectRecords(db, sport),
+    past: await mode.selectPast?.(db),
+  });
+
   const pauseFor = (reason) => halt({ type: ACTIONS.pause, reason });
 
   return {
@@ -162,11 +168,8 @@ export function createSwingSession(core, mode) {
       outputs.voice.warmUp();
       outputs.log.rehearse();
       core.database
-        .read((db) => selectRecords(db, sport))
-        .then(
-          (records) => live.setState({ records }),
-          (error) => core.fail(FAILURES.read, error),
-        );
+        .read(selectPast)
+        .then(live.setState, (error) => core.fail(FAILURES.read, error));
       await outputs.soundboard.load();
 
       if (isClosed || mode.waitsForStart || live.getState().run.phase !== PHASES.ready) return;

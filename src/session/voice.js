@@ -1,10 +1,15 @@
-// A new cue cuts off, or takes out of the line, the kinds that it `replaces`. It waits for any
-// other, and is dropped if that takes over `freshMs`.
+// A new cue `cutsOff` these kinds in mid-word, and `drops` those from the line. It waits for any
+// other, and is itself dropped if that takes over `freshMs`.
 const PRIORITIES = {
-  call: { replaces: ['call', 'note', 'count'], freshMs: Infinity },
-  record: { replaces: ['record', 'count'], freshMs: 4000 },
-  note: { replaces: [], freshMs: 6000 },
-  count: { replaces: ['count'], freshMs: 800 },
+  call: {
+    cutsOff: ['call', 'side', 'note'],
+    drops: ['call', 'side', 'note', 'count'],
+    freshMs: Infinity,
+  },
+  side: { cutsOff: ['side'], drops: ['side', 'count'], freshMs: Infinity },
+  record: { cutsOff: [], drops: ['record', 'count'], freshMs: 4000 },
+  note: { cutsOff: [], drops: ['side'], freshMs: 6000 },
+  count: { cutsOff: [], drops: ['count'], freshMs: 800 },
 };
 
 // Android may never say that an utterance began, or that it ended.
@@ -66,13 +71,13 @@ export function createVoice({ speech, clock, crashReports }, playTone) {
     /** Null is nothing to say. */
     say(cue) {
       if (!cue) return;
-      const isReplaced = (other) => PRIORITIES[cue.kind].replaces.includes(other.kind);
-      if (speaking && isReplaced(speaking)) cutOff();
+      const { cutsOff, drops } = PRIORITIES[cue.kind];
+      if (cutsOff.includes(speaking?.kind)) cutOff();
 
       // An engine that lost the last cue is still given this one, but the tone does not wait for it.
       if (!isAnswering && cue.tone) playTone(cue.tone);
       const asked = { ...cue, tone: isAnswering && cue.tone, askedMs: clock.steadyMs() };
-      waiting = [...waiting.filter((other) => !isReplaced(other)), asked];
+      waiting = [...waiting.filter(({ kind }) => !drops.includes(kind)), asked];
       if (hasEngine && !speaking) speakNext();
     },
 

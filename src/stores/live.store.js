@@ -8,6 +8,7 @@ export const createLiveStore = (initialRun) =>
     run: initialRun,
     swings: [],
     records: {},
+    past: null,
     savedReplayId: null,
 
     /** Takes the mode's next run, with any swing that it has just counted. */

@@ -1,8 +1,31 @@
 import { StyleSheet } from 'react-native';
-import { radius, space } from '../theme';
+import { colors, radius, space } from '../theme';
 
 export const styles = StyleSheet.create({
-  tile: { padding: 10, borderRadius: radius.md },
+  list: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  listHeader: { gap: space.md },
+  sectionTitle: { marginTop: space.xs, marginLeft: space.xs },
+  card: {
+    gap: space.sm,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.white,
+  },
+  cardFoot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
+  stripBar: { borderRadius: 3 },
+
+  planCard: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    backgroundColor: colors.charcoal,
+  },
 
   form: { flex: 1 },
 

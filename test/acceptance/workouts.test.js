@@ -27,7 +27,7 @@ test('check 10: the coach calls each block of a built workout, in its new order'
     'Backhands. Two. Go.',
     'Forehands. One. Go.',
     'Serves. Three. Go.',
-    'Workout complete. Well played.',
+    'Workout complete. Average fifty-nine.',
   ]);
 });
 
@@ -37,7 +37,7 @@ test('check 10: a rest lasts as long as its block says', async () => {
 
   phone.sensors.play(flick(20, 400));
   await wait(10_400);
-  expect(find('Rest 1 until the next block')).toBeVisible();
+  expect(find('Rest 1 s until the next block')).toBeVisible();
 
   await wait(300);
   expect(find('Forehands 0 of 1')).toBeVisible();

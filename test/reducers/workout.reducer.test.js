@@ -112,3 +112,12 @@ describe('in any order of actions', () => {
     );
   });
 });
+
+test('a rest of twenty seconds starts at twenty, whatever the clock’s fraction', () => {
+  const firstSeconds = range(50).map(
+    (step) =>
+      play([block('reps', 1, 20), block('reps', 1)], at(247_000 + step / 7, 'swing')).secondsLeft,
+  );
+
+  expect(new Set(firstSeconds)).toEqual(new Set([20]));
+});

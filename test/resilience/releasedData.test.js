@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
-import { launchApp } from '../support/app';
-import { find, openTab, tap } from '../support/player';
+import { launchApp, wait } from '../support/app';
+import { find, openTab, startSession, tap } from '../support/player';
 
 // What a player stored with a release must open in every later one. Never edit a fixture: add a
 // folder for each new format, with the same practice in it.
@@ -71,6 +71,18 @@ describe.each(FORMATS)('data in %s', (format) => {
     await tap('Tennis');
     await tap('Sunday drill');
     expect(find('2 reps · rest 5 s')).toBeVisible();
+  });
+
+  test('runs the player’s workout', async () => {
+    const phone = await launch();
+    await tap('Tennis');
+    await openTab('Workouts');
+    await tap('Sunday drill');
+
+    await startSession('Start');
+    await wait(1000);
+
+    expect(phone.speech.started.at(-1)).toBe('Backhands. Two. Go.');
   });
 
   test('keeps the settings and the player’s sound', async () => {

@@ -10,6 +10,7 @@ import { openTab, startSession, tap, type } from './player';
 export const repsBlock = (stroke, target, restSec = 0) => ({
   id: stroke,
   stroke,
+  effort: 'match',
   type: 'reps',
   target,
   restSec,

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { usePlansQuery } from '../../hooks/queries/usePlansQuery';
+import { useProductsQuery } from '../../hooks/queries/useProductsQuery';
 import { space } from '../../theme';
 import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';
@@ -18,7 +18,7 @@ function termsOf(plan) {
 }
 
 export function PlanPicker({ isBusy, message, onBuy }) {
-  const { data: plans, isFetching, refetch } = usePlansQuery();
+  const { data: plans, isFetching, refetch } = useProductsQuery();
   const [chosenId, setChosenId] = useState(null);
 
   const outcome = message && <Callout icon="information" message={message} />;

@@ -15,7 +15,7 @@ import { SessionControls } from './SessionControls';
 import { SwingSummary } from './SwingSummary';
 
 /** The screen that ends a session. One that the player stopped can be taken up again. */
-export function SessionSummary({ session, title, message, onDone, children }) {
+export function SessionSummary({ session, title, message, results, onDone, children }) {
   const live = useStore(session.live);
   const { kind, settings } = session;
   const showsSpeeds = useShowsSpeeds(session);
@@ -44,6 +44,7 @@ export function SessionSummary({ session, title, message, onDone, children }) {
             message={`Your fastest ${settings.sport} ${stroke} yet: ${formatSpeed(fastestOf(swings), settings.units)}.`}
           />
         ))}
+        {results}
         {hasSwings ? (
           <SwingSummary session={played} swings={live.swings} showsSpeeds={showsSpeeds} />
         ) : (

@@ -3,9 +3,8 @@ import { GOAL_PRESETS, goalSchema } from '../../domain/progress/goal';
 import { countOf } from '../../helpers/format.helper';
 import { useSettings } from '../../hooks/useSettings';
 import { ChoiceField } from '../Choices';
-import { OneFieldForm } from '../OneFieldForm';
+import { OneFieldSheet } from '../OneFieldSheet';
 import { RowGroup } from '../RowGroup';
-import { Sheet } from '../Sheet';
 import { ProRow, WideRow } from './SettingRows';
 
 const PRESET_LABELS = Object.fromEntries(GOAL_PRESETS.map((goal) => [goal, String(goal)]));
@@ -39,16 +38,15 @@ export function GoalSettings() {
         />
       </RowGroup>
       {isTyping && (
-        <Sheet holdsTyping title="Your daily goal" onDismiss={() => setIsTyping(false)}>
-          <OneFieldForm
-            autoFocus
-            label="Swings"
-            inputMode="numeric"
-            schema={goalSchema}
-            initialText={String(goal)}
-            onSubmit={setGoal}
-          />
-        </Sheet>
+        <OneFieldSheet
+          title="Your daily goal"
+          label="Swings"
+          inputMode="numeric"
+          schema={goalSchema}
+          initialText={String(goal)}
+          onSubmit={setGoal}
+          onDismiss={() => setIsTyping(false)}
+        />
       )}
     </>
   );

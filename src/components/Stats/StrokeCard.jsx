@@ -9,10 +9,10 @@ import { ROUTES } from '../../constants/routes.constants';
 import { progressOf } from '../../domain/progress/strokeProgress';
 import {
   capitalised,
+  comparisonOf,
   formatDate,
   formatSpeed,
   formatSpeedNumber,
-  riseTextOf,
 } from '../../helpers/format.helper';
 import { useRecordsQuery } from '../../hooks/queries/useRecordsQuery';
 import { useStrokeDaysQuery } from '../../hooks/queries/useStrokeDaysQuery';
@@ -59,7 +59,7 @@ export function StrokeCard({ sport, stroke, days, onPress }) {
   const { figure, change, isCurrent } = progressOf(days, { today: useToday(), units });
   const headline = `${STROKE_LABELS[stroke]} ${formatSpeed(figure, units)}`;
   const details = [
-    change !== null && `${riseTextOf(change)} ${change === 0 ? 'with' : 'on'} last week`,
+    change !== null && comparisonOf(change, 'last week'),
     !isCurrent && `on ${formatDate(days.at(-1).date)}`,
     record && `best ${formatSpeedNumber(record, units)}`,
   ].filter(Boolean);

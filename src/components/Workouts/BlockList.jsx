@@ -1,4 +1,4 @@
-import { STROKE_LABELS } from '../../constants/labels.constants';
+import { blockTitleOf } from '../../helpers/workoutText.helper';
 import { ListRow } from '../ListRow';
 import { Note } from '../Note';
 import { RowGroup } from '../RowGroup';
@@ -10,7 +10,7 @@ export function BlockList({ blocks, textOf }) {
       {blocks.map((block, index) => (
         <ListRow
           key={index}
-          title={`${index + 1}. ${STROKE_LABELS[block.stroke]}`}
+          title={blockTitleOf(block, index)}
           right={<Note>{textOf(block, index)}</Note>}
         />
       ))}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { Confirmation } from '../Confirmation';
+import { DiscardQuestion } from '../Confirmation';
 
 /** Asks before the screen is left while `hasUnsavedChanges`. */
 export function LeaveGuard({ hasUnsavedChanges }) {
@@ -14,14 +14,5 @@ export function LeaveGuard({ hasUnsavedChanges }) {
     navigation.dispatch(heldAction);
   }
 
-  return (
-    <Confirmation
-      title="Discard your changes?"
-      message="This workout has changes that aren’t saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      onConfirm={discard}
-      onCancel={() => setHeldAction(null)}
-    />
-  );
+  return <DiscardQuestion onDiscard={discard} onKeep={() => setHeldAction(null)} />;
 }

@@ -3,16 +3,15 @@ import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Icon, Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { STROKE_LABELS } from '../../constants/labels.constants';
 import { clamp } from '../../domain/math';
-import { moveBlock } from '../../domain/workout/workout';
+import { MAX_BLOCKS, moveBlock } from '../../domain/workout/workout';
+import { blockTextOf, blockTitleOf } from '../../helpers/workoutText.helper';
 import { useDragToReorder } from '../../hooks/useDragToReorder';
 import { styles } from '../../styles/workouts.styles';
 import { colors, space } from '../../theme';
 import { IconAction } from '../IconAction';
 import { Note } from '../Note';
 import { Tappable } from '../Tappable';
-import { blockTextOf } from './workoutText';
 
 const ROW_DP = 76;
 const MOVES = [
@@ -20,10 +19,10 @@ const MOVES = [
   { name: 'moveDown', label: 'Move down' },
 ];
 
-function BlockRow({ block, index, rowHeight, reorder, onEdit, onRemove, onStep }) {
+function BlockRow({ block, index, rowHeight, reorder, onEdit, onDuplicate, onRemove, onStep }) {
   const { order, drag, gestureFor } = reorder;
   const { id } = block;
-  const title = `${index + 1}. ${STROKE_LABELS[block.stroke]}`;
+  const title = blockTitleOf(block, index);
 
   const position = useAnimatedStyle(() => {
     const isHeld = drag.get()?.id === id;
@@ -54,15 +53,24 @@ function BlockRow({ block, index, rowHeight, reorder, onEdit, onRemove, onStep }
         style={styles.blockText}
         onPress={onEdit}
       >
-        <Text variant="titleMedium">{title}</Text>
+        <Text variant="titleMedium" numberOfLines={1}>
+          {title}
+        </Text>
         <Note numberOfLines={1}>{blockTextOf(block)}</Note>
       </Tappable>
+      <IconAction
+        icon="content-copy"
+        size={20}
+        label={`Duplicate block ${index + 1}`}
+        disabled={!onDuplicate}
+        onPress={onDuplicate}
+      />
       <IconAction icon="close" label={`Remove block ${index + 1}`} onPress={onRemove} />
     </Animated.View>
   );
 }
 
-export function SortableBlocks({ blocks, scrollRef, onChange, onEdit }) {
+export function SortableBlocks({ blocks, scrollRef, onChange, onEdit, onDuplicate }) {
   const rowHeight = ROW_DP * Math.max(1, useWindowDimensions().fontScale);
   const ids = useMemo(() => blocks.map((block) => block.id), [blocks]);
   const move = (from, to) => onChange(moveBlock(blocks, from, clamp(to, 0, blocks.length - 1)));
@@ -78,6 +86,7 @@ export function SortableBlocks({ blocks, scrollRef, onChange, onEdit }) {
           rowHeight={rowHeight}
           reorder={reorder}
           onEdit={() => onEdit(block)}
+          onDuplicate={blocks.length < MAX_BLOCKS ? () => onDuplicate(index) : undefined}
           onRemove={() => onChange(blocks.toSpliced(index, 1))}
           onStep={(step) => move(index, index + step)}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Text } from 'react-native-paper';
 import { ROUTES } from '../../constants/routes.constants';
 import { nameOfCopy } from '../../domain/workout/workout';
+import { blockTextOf, lengthTextOf } from '../../helpers/workoutText.helper';
 import { useDeleteWorkout } from '../../hooks/mutations/useDeleteWorkout';
 import { useAccess } from '../../hooks/useAccess';
 import { useGate } from '../../hooks/useGate';
@@ -19,7 +20,6 @@ import { Screen, ScreenBody, ScreenFooter } from '../Screen';
 import { SportIcon } from '../SportIcon';
 import { TopBar } from '../TopBar';
 import { BlockList } from './BlockList';
-import { blockTextOf, lengthTextOf } from './workoutText';
 
 export function WorkoutOverview({ workout, onStart }) {
   const navigation = useNavigation();

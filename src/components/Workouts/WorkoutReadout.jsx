@@ -1,35 +1,40 @@
-import { countOf, formatClock, strokesOf } from '../../helpers/format.helper';
+import { STROKE_LABELS } from '../../constants/labels.constants';
+import { PHASES } from '../../constants/session.constants';
+import { CALLED } from '../../domain/workout/blocks';
+import { countOf, formatClock } from '../../helpers/format.helper';
+import { blockPluralOf } from '../../helpers/workoutText.helper';
 import { isCountingDown } from '../../reducers/run.reducer';
-import { stageOf } from '../../reducers/workoutRun';
+import { calledSideOf, stageOf } from '../../reducers/workoutRun';
 import { BigReadout } from '../Session/BigReadout';
 import { Countdown } from '../Session/Countdown';
 
-const timerOf = (seconds) => (seconds < 60 ? seconds : formatClock(seconds));
+const timerOf = (seconds) =>
+  seconds < 60 ? { value: seconds, unit: 's' } : { value: formatClock(seconds) };
+
+function headingOf(run) {
+  const block = run.blocks[run.index];
+  if (run.phase === PHASES.paused) return 'Paused';
+  if (run.phase === PHASES.rest) return 'Rest';
+  return block.stroke === CALLED ? `${STROKE_LABELS[calledSideOf(run)]}!` : blockPluralOf(block);
+}
 
 export function WorkoutReadout({ run }) {
-  const { blocks, index, reps } = run;
   if (isCountingDown(run)) return <Countdown run={run} />;
 
-  const isPaused = run.phase === 'paused';
   const { phase, secondsLeft } = stageOf(run);
-  if (phase === 'rest') {
-    return (
-      <BigReadout
-        heading={isPaused ? 'Paused' : 'Rest'}
-        value={timerOf(secondsLeft)}
-        caption="until the next block"
-      />
-    );
-  }
+  const { type, target } = run.blocks[run.index];
+  const reps = run.reps[run.index];
+  const common = { heading: headingOf(run), isLit: run.phase === PHASES.work };
 
-  const { type, target } = blocks[index];
-  const work = { heading: isPaused ? 'Paused' : strokesOf(blocks[index]), isLit: !isPaused };
-  if (type === 'reps') return <BigReadout {...work} value={reps[index]} caption={`of ${target}`} />;
+  if (phase === PHASES.rest) {
+    return <BigReadout {...common} {...timerOf(secondsLeft)} caption="until the next block" />;
+  }
+  if (type === 'reps') return <BigReadout {...common} value={reps} caption={`of ${target}`} />;
   return (
     <BigReadout
-      {...work}
-      value={timerOf(secondsLeft)}
-      caption={`to go · ${countOf(reps[index], 'swing')}`}
+      {...common}
+      {...timerOf(secondsLeft)}
+      caption={`left · ${countOf(reps, 'swing')} so far`}
     />
   );
 }

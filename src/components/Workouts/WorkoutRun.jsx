@@ -1,9 +1,11 @@
-import { countOf, formatPercent, strokesOf } from '../../helpers/format.helper';
+import { EFFORT_LABELS } from '../../constants/labels.constants';
+import { formatPercent } from '../../helpers/format.helper';
+import { blockPluralOf, targetTextOf } from '../../helpers/workoutText.helper';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useLeave } from '../../hooks/useLeave';
 import { useSession } from '../../hooks/useSession';
 import { isOver } from '../../reducers/run.reducer';
-import { countsAsFinished, overallShareOf, stageOf, workedSecOf } from '../../reducers/workoutRun';
+import { overallShareOf, stageOf } from '../../reducers/workoutRun';
 import { workoutMode } from '../../session/modes/workoutMode';
 import { Meter } from '../Meter';
 import { Note } from '../Note';
@@ -12,20 +14,13 @@ import { Screen, ScreenBody, ScreenFooter } from '../Screen';
 import { HaltReason } from '../Session/HaltReason';
 import { SessionControls } from '../Session/SessionControls';
 import { SessionHeading } from '../Session/SessionHeading';
-import { SessionSummary } from '../Session/SessionSummary';
-import { BlockList } from './BlockList';
 import { WorkoutReadout } from './WorkoutReadout';
-import { targetTextOf } from './workoutText';
+import { WorkoutSummary } from './WorkoutSummary';
 
-function resultTextOf(run, block, index) {
-  const reps = run.reps[index];
-  if (block.type === 'reps') return `${reps} of ${targetTextOf(block)}`;
-  return `${countOf(reps, 'swing')} in ${Math.round(workedSecOf(run, index))} s`;
-}
-
-function nextTextOf(run) {
+function nextTextOf(run, { tip }) {
+  if (tip && run.spans.length === 0) return tip;
   const next = run.blocks[stageOf(run).phase === 'work' ? run.index + 1 : run.index];
-  return next ? `Next: ${strokesOf(next)}, ${targetTextOf(next)}` : 'Last block';
+  return next ? `Next: ${blockPluralOf(next)}, ${targetTextOf(next)}` : 'Last block';
 }
 
 export function WorkoutRun({ workout }) {
@@ -34,20 +29,7 @@ export function WorkoutRun({ workout }) {
   const leave = useLeave();
   useBackGuard(session, isOver(run) ? null : session.stop);
 
-  if (isOver(run)) {
-    return (
-      <SessionSummary
-        session={session}
-        title={countsAsFinished(run) ? 'Workout complete' : 'Workout ended'}
-        onDone={leave}
-      >
-        <BlockList
-          blocks={workout.blocks}
-          textOf={(block, index) => resultTextOf(run, block, index)}
-        />
-      </SessionSummary>
-    );
-  }
+  if (isOver(run)) return <WorkoutSummary session={session} live={live} onDone={leave} />;
 
   const share = overallShareOf(run);
   const end = { icon: 'stop', label: 'End', action: session.stop };
@@ -65,7 +47,7 @@ export function WorkoutRun({ workout }) {
       <SessionHeading
         sport={workout.sport}
         title={workout.name}
-        detail={`Block ${run.index + 1} of ${workout.blocks.length}`}
+        detail={`Block ${run.index + 1} of ${workout.blocks.length} · ${EFFORT_LABELS[run.blocks[run.index].effort]}`}
       />
       <ScreenBody>
         <Meter
@@ -77,7 +59,7 @@ export function WorkoutRun({ workout }) {
         <WorkoutReadout run={run} />
         <Panel>
           <Note variant="titleLarge" centered>
-            {nextTextOf(run)}
+            {nextTextOf(run, workout)}
           </Note>
         </Panel>
       </ScreenBody>

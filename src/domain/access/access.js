@@ -19,6 +19,7 @@ export function accessFor({ allowance, entitlement, now }) {
     rally: true,
     speeds: extras,
     builder: extras,
+    plan: extras,
     graphs: extras,
     customGoal: extras,
     sounds: extras,

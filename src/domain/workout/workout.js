@@ -2,17 +2,28 @@ import { z } from 'zod';
 import { sum } from '../math';
 import { SPORT_IDS, STROKES } from '../sports';
 import { MAX_NAME_LENGTH, nameSchema, wholeNumberSchema } from '../typedInput';
+import { CALLED, EFFORTS, MIXED } from './blocks';
 
 export const MAX_BLOCKS = 30;
 const TARGET_LIMITS = { reps: { min: 1, max: 200 }, timed: { min: 10, max: 600 } };
 const REST_LIMITS = { min: 0, max: 300 };
 
-const SECONDS_PER_REP = { forehand: 3, backhand: 3, serve: 6, volley: 2, dink: 2.5 };
+const SECONDS_PER_REP = {
+  forehand: 3,
+  backhand: 3,
+  serve: 6,
+  volley: 2,
+  dink: 2.5,
+  overhead: 4,
+  mixed: 3,
+  called: 3,
+};
 
 const blockSchemaOf = (type) =>
   z.object({
     id: z.string(),
-    stroke: z.enum(STROKES),
+    stroke: z.enum([...STROKES, MIXED, CALLED]),
+    effort: z.enum(EFFORTS),
     type: z.literal(type),
     target: wholeNumberSchema(TARGET_LIMITS[type]),
     restSec: wholeNumberSchema(REST_LIMITS),

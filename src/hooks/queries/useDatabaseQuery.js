@@ -27,3 +27,7 @@ export function usePagedQuery(queryKey, selectPage) {
     subscribed: useIsFocused(),
   });
 }
+
+export function loadMoreOf(query) {
+  if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
+}

@@ -1,6 +1,6 @@
 import { KEYS } from '../../constants/queries.constants';
-import { selectWorkouts } from '../../database/workouts.sql';
-import { useDatabaseQuery } from './useDatabaseQuery';
+import { selectWorkoutPage } from '../../database/workouts.sql';
+import { usePagedQuery } from './useDatabaseQuery';
 
 export const useWorkoutsQuery = (sport) =>
-  useDatabaseQuery(KEYS.workouts(sport), (db) => selectWorkouts(db, sport));
+  usePagedQuery(KEYS.workouts(sport), (db, after) => selectWorkoutPage(db, after, sport));

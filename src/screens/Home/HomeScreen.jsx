@@ -5,6 +5,7 @@ import { DemoCounters } from '../../components/Home/DemoCounters';
 import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
 import { WeekPanel } from '../../components/Home/WeekPanel';
 import { MissingSensor } from '../../components/MissingSensor';
+import { NextPlanSession } from '../../components/Plan/NextPlanSession';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
 import { Tag } from '../../components/Tag';
@@ -38,6 +39,15 @@ export function HomeScreen({ navigation }) {
         {missingSensor && <MissingSensor sensor={missingSensor} />}
         <SportPicker value={settings.sport} onChange={(sport) => change({ sport })} />
         <GoalPanel />
+        <NextPlanSession
+          sport={settings.sport}
+          disabled={Boolean(missingSensor)}
+          onStart={(workout) =>
+            start('workouts', () =>
+              navigation.navigate(ROUTES.player, { workout, startsAtOnce: true }),
+            )
+          }
+        />
         <MainModeCard
           sport={settings.sport}
           title={SESSION_KINDS.free.label}

@@ -4,8 +4,7 @@ import { QueryResult } from '../../components/QueryResult';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
 import { SwitchRow } from '../../components/Settings/SettingRows';
-import { Sheet } from '../../components/Sheet';
-import { Recorder } from '../../components/Sounds/Recorder';
+import { RecorderSheet } from '../../components/Sounds/RecorderSheet';
 import { SoundList } from '../../components/Sounds/SoundList';
 import { TopBar } from '../../components/TopBar';
 import { useOwnSoundsQuery } from '../../hooks/queries/useOwnSoundsQuery';
@@ -46,9 +45,11 @@ export function SoundsScreen() {
         <ActionButton onPress={() => setIsRecorderOpen(true)}>Record your own</ActionButton>
       </ScreenFooter>
       {isRecorderOpen && (
-        <Sheet holdsTyping title="Your own sound" onDismiss={closeRecorder}>
-          <Recorder onPreview={preview} onKeep={(take, name) => keep(take, name, closeRecorder)} />
-        </Sheet>
+        <RecorderSheet
+          onPreview={preview}
+          onKeep={(take, name) => keep(take, name, closeRecorder)}
+          onDismiss={closeRecorder}
+        />
       )}
     </Screen>
   );

@@ -8,10 +8,9 @@ import { Figure } from '../../components/Figure';
 import { Note } from '../../components/Note';
 import { Fill, Row } from '../../components/Row';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
-import { Sheet } from '../../components/Sheet';
 import { SportPicker } from '../../components/SportPicker';
 import { TopBar } from '../../components/TopBar';
-import { BlockForm } from '../../components/Workouts/BlockForm';
+import { BlockSheet } from '../../components/Workouts/BlockSheet';
 import { LeaveGuard } from '../../components/Workouts/LeaveGuard';
 import { SortableBlocks } from '../../components/Workouts/SortableBlocks';
 import { durationSecOf, MAX_BLOCKS } from '../../domain/workout/workout';
@@ -22,8 +21,8 @@ import { styles } from '../../styles/workouts.styles';
 
 export function BuilderScreen({ route, navigation }) {
   const start = route.params.draft;
-  const { draft, change, errors, isSaved, hasUnsavedChanges, newBlock, putBlock, save } =
-    useWorkoutDraft(start);
+  const editor = useWorkoutDraft(start);
+  const { draft, change, errors, isSaved } = editor;
   const { blocks, sport } = draft;
   const changeSettings = useSettings().change;
   const [openBlock, setOpenBlock] = useState(null);
@@ -37,14 +36,14 @@ export function BuilderScreen({ route, navigation }) {
   }, [isSaved, sport, changeSettings, navigation]);
 
   function submitBlock(block) {
-    putBlock(block);
+    editor.putBlock(block);
     setOpenBlock(null);
   }
 
   function submit() {
     // The name and its error are at the top.
     scrollRef.current.scrollTo({ y: 0 });
-    save();
+    editor.save();
   }
 
   return (
@@ -58,12 +57,13 @@ export function BuilderScreen({ route, navigation }) {
             error={errors.name}
             onChangeText={(name) => change({ name })}
           />
-          <SportPicker value={sport} onChange={(next) => change({ sport: next })} />
+          <SportPicker value={sport} onChange={editor.setSport} />
           <SortableBlocks
             blocks={blocks}
             scrollRef={scrollRef}
             onChange={(next) => change({ blocks: next })}
             onEdit={setOpenBlock}
+            onDuplicate={editor.duplicateBlock}
           />
           {blocks.length === 0 && (
             <Note centered>
@@ -72,7 +72,7 @@ export function BuilderScreen({ route, navigation }) {
           )}
           {errors.blocks && <Callout isProblem message={errors.blocks} />}
           {blocks.length < MAX_BLOCKS ? (
-            <ActionButton mode="outlined" onPress={() => setOpenBlock(newBlock())}>
+            <ActionButton mode="outlined" onPress={() => setOpenBlock(editor.newBlock())}>
               Add block
             </ActionButton>
           ) : (
@@ -93,11 +93,14 @@ export function BuilderScreen({ route, navigation }) {
         </ScreenFooter>
       </KeyboardAvoidingView>
       {openBlock && (
-        <Sheet holdsTyping title="Block" onDismiss={() => setOpenBlock(null)}>
-          <BlockForm sport={sport} block={openBlock} onSubmit={submitBlock} />
-        </Sheet>
+        <BlockSheet
+          sport={sport}
+          block={openBlock}
+          onSubmit={submitBlock}
+          onDismiss={() => setOpenBlock(null)}
+        />
       )}
-      <LeaveGuard hasUnsavedChanges={hasUnsavedChanges} />
+      <LeaveGuard hasUnsavedChanges={editor.hasUnsavedChanges} />
     </Screen>
   );
 }

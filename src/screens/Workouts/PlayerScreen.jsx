@@ -3,8 +3,8 @@ import { WorkoutOverview } from '../../components/Workouts/WorkoutOverview';
 import { WorkoutRun } from '../../components/Workouts/WorkoutRun';
 
 export function PlayerScreen({ route }) {
-  const { workout } = route.params;
-  const [isStarted, setIsStarted] = useState(false);
+  const { workout, startsAtOnce = false } = route.params;
+  const [isStarted, setIsStarted] = useState(startsAtOnce);
 
   return isStarted ? (
     <WorkoutRun workout={workout} />

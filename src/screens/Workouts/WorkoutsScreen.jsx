@@ -1,21 +1,34 @@
+import { SectionList, View } from 'react-native';
+import { Note } from '../../components/Note';
+import { PlanCard } from '../../components/Plan/PlanCard';
 import { QueryResult } from '../../components/QueryResult';
-import { RowGroup } from '../../components/RowGroup';
-import { Screen, ScreenBody } from '../../components/Screen';
+import { Screen } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
 import { Tag } from '../../components/Tag';
 import { Tappable } from '../../components/Tappable';
 import { TabTitle } from '../../components/TopBar';
-import { WorkoutRow } from '../../components/Workouts/WorkoutRow';
+import { WorkoutCard } from '../../components/Workouts/WorkoutCard';
 import { ROUTES } from '../../constants/routes.constants';
-import { BUILT_IN_WORKOUTS } from '../../domain/workout/builtInWorkouts';
+import { builtInWorkoutsOf } from '../../domain/workout/builtInWorkouts';
+import { loadMoreOf } from '../../hooks/queries/useDatabaseQuery';
 import { useWorkoutsQuery } from '../../hooks/queries/useWorkoutsQuery';
 import { useAccess } from '../../hooks/useAccess';
 import { useGate } from '../../hooks/useGate';
 import { useSettings } from '../../hooks/useSettings';
+import { styles } from '../../styles/workouts.styles';
 import { space } from '../../theme';
 
-const rowsOf = (workouts) =>
-  workouts.map((workout) => <WorkoutRow key={workout.id} workout={workout} />);
+// The rest of the player's own come last, so that however many there are, they bury nothing.
+const NEWEST_OWN = 3;
+
+const sectionsOf = (sport, own) =>
+  [
+    { title: 'Your workouts', data: own.slice(0, NEWEST_OWN) },
+    { title: 'With the coach', data: builtInWorkoutsOf(sport) },
+    { title: 'More of yours', data: own.slice(NEWEST_OWN) },
+  ]
+    .filter(({ data }) => data.length > 0)
+    .map((section) => ({ ...section, key: section.title }));
 
 export function WorkoutsScreen({ navigation }) {
   const { settings, change } = useSettings();
@@ -37,17 +50,24 @@ export function WorkoutsScreen({ navigation }) {
           <Tag icon={canBuild ? 'plus' : 'lock'}>New workout</Tag>
         </Tappable>
       </TabTitle>
-      <ScreenBody>
-        <SportPicker value={sport} onChange={(next) => change({ sport: next })} />
-        <QueryResult query={ownWorkouts} height={0}>
-          {(workouts) =>
-            workouts.length > 0 && <RowGroup title="Your workouts">{rowsOf(workouts)}</RowGroup>
-          }
-        </QueryResult>
-        <RowGroup title="With the coach">
-          {rowsOf(BUILT_IN_WORKOUTS.filter((workout) => workout.sport === sport))}
-        </RowGroup>
-      </ScreenBody>
+      <SectionList
+        sections={sectionsOf(sport, ownWorkouts.data ?? [])}
+        ListHeaderComponent={
+          <View style={styles.listHeader}>
+            <SportPicker value={sport} onChange={(next) => change({ sport: next })} />
+            <PlanCard sport={sport} />
+            {ownWorkouts.isError && <QueryResult query={ownWorkouts} />}
+          </View>
+        }
+        renderSectionHeader={({ section }) => (
+          <Note variant="titleSmall" role="heading" style={styles.sectionTitle}>
+            {section.title}
+          </Note>
+        )}
+        renderItem={({ item }) => <WorkoutCard workout={item} />}
+        onEndReached={() => loadMoreOf(ownWorkouts)}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { TRANSITIONS } from '../../constants/session.constants';
 import { hittingPickAt, hittingReducer, initialHittingRun } from '../../reducers/hitting.reducer';
-import { recordCue, speedCue } from '../coach';
+import { recordCue, speedCue } from '../coach/swingCues';
 
 const DEMO_OVER = { text: 'That was your last demo swing.', kind: 'note', tone: 'chime' };
 

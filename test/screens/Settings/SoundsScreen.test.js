@@ -58,6 +58,7 @@ test('a take that is not kept leaves no file', async () => {
   const phone = await openSounds();
   await recordTake();
   await tap('Close');
+  await tap('Discard');
   expect(phone.microphone.files.size).toBe(0);
 });
 

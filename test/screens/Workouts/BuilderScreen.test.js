@@ -103,7 +103,7 @@ test('a built-in workout can be copied', async () => {
   await tap('Save');
 
   expect(find('Serve Day copy')).toBeVisible();
-  expect(find('Yours · 7 min · 7 blocks')).toBeVisible();
+  expect(find('Forehands, serves, volleys')).toBeVisible();
 });
 
 test('editing replaces the workout', async () => {
@@ -136,4 +136,40 @@ test('after the demo, "New workout" opens the paywall', async () => {
   await openTab('Workouts');
   await tap('New workout');
   expect(find('Build your own workouts')).toBeVisible();
+});
+
+test('a duplicate follows its block, with its effort', async () => {
+  await openBuilder();
+  await tap('Add block');
+  await tap('Flat out');
+  await tap('Done');
+  await addBlock('Volley', '5', '0');
+
+  await tap('Duplicate block 1');
+
+  expect(screen.getAllByText(/^\d\. /).map((text) => text.props.children)).toEqual([
+    '1. Forehand, flat out',
+    '2. Forehand, flat out',
+    '3. Volley',
+  ]);
+});
+
+test('closing a block’s sheet asks before it drops what was typed', async () => {
+  await openBuilder();
+  await tap('Add block');
+  type('Target (reps)', '42');
+
+  await tap('Close');
+  await tap('Keep editing');
+
+  expect(find('Target (reps)')).toHaveDisplayValue('42');
+});
+
+test('choosing the sport that is already chosen is no change', async () => {
+  await openBuilder();
+
+  await tap('Tennis');
+  await tap('Back');
+
+  expect(find('With the coach')).toBeVisible();
 });

@@ -1,7 +1,10 @@
-import { holdStill, inSequence } from '../../../dev/motion/motion';
-import { whip } from '../../../dev/motion/strokes';
+import { act, screen } from '@testing-library/react-native';
+import { holdStill, inSequence, repeated } from '../../../dev/motion/motion';
+import { slowPush, whip } from '../../../dev/motion/strokes';
 import { DEMO } from '../../../src/domain/access/allowance';
-import { comeBackAt, launchApp, TODAY, wait } from '../../support/app';
+import { TEST_BLOCKS } from '../../../src/domain/workout/speedTest';
+import { comeBackAt, launchApp, openApp, setUpPhone, TODAY, wait } from '../../support/app';
+import { openWorkout, playThrough } from '../../support/coach';
 import {
   find,
   openTab,
@@ -22,7 +25,7 @@ test('the list shows the chosen sport’s workouts, with their length', async ()
   await tap('Padel');
 
   expect(find('Back-Glass Ladder')).toBeVisible();
-  expect(find('Ladder · 6 min · 9 blocks')).toBeVisible();
+  expect(find('6 min · 9 blocks')).toBeVisible();
 });
 
 test('the demo workout is spent at the first "Go", as the player was told', async () => {
@@ -100,4 +103,87 @@ test('a workout ended early counts only its swings', async () => {
 
   expect(find('Workouts: 0')).toBeVisible();
   expect(find('Swings: 2')).toBeVisible();
+});
+
+test('the summary tells a skipped block from one that was not reached', async () => {
+  await startOwnWorkout(TWO_BLOCKS);
+
+  await tap('Skip');
+  await tap('End');
+
+  expect(screen.getAllByText(/Skipped|Not reached/).map((text) => text.props.children)).toEqual([
+    'Skipped',
+    'Not reached',
+  ]);
+});
+
+test('the summary says when a workout will not count', async () => {
+  await startOwnWorkout(TWO_BLOCKS);
+
+  await tap('End');
+
+  expect(find(/won’t count as a workout in Stats/)).toBeVisible();
+});
+
+test('an easy block has no score', async () => {
+  await swing(await startOwnWorkout([{ ...repsBlock('forehand', 1), effort: 'easy' }]), slowPush());
+
+  expect(find('Workout complete')).toBeVisible();
+  expect(screen.queryByText(/at hit speed/)).toBeNull();
+});
+
+test('the summary gives the calls answered, and the longest run', async () => {
+  const phone = await startOwnWorkout([repsBlock('called', 4)]);
+
+  for (const obeys of [true, true, false, true]) {
+    const wantsForehand = screen.queryByText('Forehand!') !== null;
+    await swing(phone, whip(wantsForehand === obeys ? 'forehand' : 'backhand'));
+  }
+
+  expect(find('Calls answered: 3 of 4')).toBeVisible();
+  expect(find('Longest run: 2')).toBeVisible();
+});
+
+test('a speed test is shown against the first and the last', async () => {
+  const phone = await setUpPhone({ store: 'active' });
+  for (const peakAngVel of [16, 18]) {
+    await playThrough(await openWorkout({ blocks: TEST_BLOCKS }, { phone }), { peakAngVel });
+  }
+  await openApp(phone);
+  await openTab('Workouts');
+  await tap('Speed Test');
+  await tap('Start');
+  while (!screen.queryByLabelText('Forehands 0 of 5')) await tap('Skip');
+
+  await swing(
+    phone,
+    repeated(5, 2000, () => whip('forehand', 24)),
+  );
+  await tap('End');
+
+  expect(find('Forehand: first 53, last 59, today 64, change +5')).toBeVisible();
+});
+
+test('a timed block shows its unit', async () => {
+  await startOwnWorkout([timedBlock('dink', 35)]);
+
+  expect(find('Dinks 35 s left · 0 swings so far')).toBeVisible();
+});
+
+test('a card says when its workout was last done', async () => {
+  await swing(await startOwnWorkout([repsBlock('forehand', 1)]), whip());
+
+  await tap('Done');
+
+  expect(find('Last done today')).toBeVisible();
+});
+
+test('a tapped reminder leaves a paused workout alone', async () => {
+  const phone = await startOwnWorkout(TWO_BLOCKS);
+  await tap('Pause');
+
+  act(() => phone.reminders.tap());
+  await wait(500);
+
+  expect(find('Resume')).toBeVisible();
 });

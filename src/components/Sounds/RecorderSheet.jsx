@@ -1,15 +1,18 @@
 import { View } from 'react-native';
+import { Text } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAX_TAKE_MS } from '../../domain/sound/onset';
 import { nameSchema } from '../../domain/typedInput';
+import { useCheckedField } from '../../hooks/useCheckedField';
 import { useLinks } from '../../hooks/useLinks';
 import { useRecorder } from '../../hooks/useRecorder';
 import { styles } from '../../styles/settings.styles';
 import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';
+import { Field } from '../Field';
 import { Note } from '../Note';
-import { OneFieldForm } from '../OneFieldForm';
 import { Fill, Row } from '../Row';
+import { Sheet } from '../Sheet';
 
 const PROBLEMS = {
   denied: {
@@ -36,42 +39,12 @@ function LevelMeter({ loudness }) {
   );
 }
 
-export function Recorder({ onPreview, onKeep }) {
-  const { isRecording, take, problem, loudness, record, stop } = useRecorder();
+function TakeControls({ recorder: { isRecording, secondsLeft, problem, loudness, record, stop } }) {
   const { openAppSettings } = useLinks();
-
-  if (take) {
-    return (
-      <>
-        <Row>
-          <Fill>
-            <ActionButton mode="contained-tonal" onPress={() => onPreview(take)}>
-              Listen
-            </ActionButton>
-          </Fill>
-          <Fill>
-            <ActionButton mode="contained-tonal" onPress={record}>
-              Redo
-            </ActionButton>
-          </Fill>
-        </Row>
-        <OneFieldForm
-          label="Name"
-          schema={nameSchema}
-          initialText="My sound"
-          submitLabel="Keep"
-          onSubmit={(name) => onKeep(take, name)}
-        />
-      </>
-    );
-  }
 
   return (
     <>
-      <Note>
-        You have {MAX_TAKE_MS / 1000} seconds. Make one short, sharp sound. Any silence before it is
-        skipped.
-      </Note>
+      <Note>Make one short, sharp sound. Any silence before it is skipped.</Note>
       {problem && (
         <Callout
           isProblem
@@ -80,10 +53,44 @@ export function Recorder({ onPreview, onKeep }) {
           onAction={problem === 'denied' && openAppSettings}
         />
       )}
+      <Text variant="headlineSmall">
+        {isRecording ? `${secondsLeft} s left` : `You have ${MAX_TAKE_MS / 1000} seconds`}
+      </Text>
       <LevelMeter loudness={loudness} />
       <ActionButton onPress={isRecording ? stop : record}>
         {isRecording ? 'Stop' : 'Record'}
       </ActionButton>
     </>
+  );
+}
+
+export function RecorderSheet({ onPreview, onKeep, onDismiss }) {
+  const recorder = useRecorder();
+  const { take } = recorder;
+  const { field, submit } = useCheckedField(nameSchema, 'My sound', (name) => onKeep(take, name));
+
+  return (
+    <Sheet title="Your own sound" hasChanges={Boolean(take)} onDismiss={onDismiss}>
+      {take ? (
+        <>
+          <Row>
+            <Fill>
+              <ActionButton mode="contained-tonal" onPress={() => onPreview(take)}>
+                Listen
+              </ActionButton>
+            </Fill>
+            <Fill>
+              <ActionButton mode="contained-tonal" onPress={recorder.record}>
+                Redo
+              </ActionButton>
+            </Fill>
+          </Row>
+          <Field label="Name" {...field} />
+          <ActionButton onPress={submit}>Keep</ActionButton>
+        </>
+      ) : (
+        <TakeControls recorder={recorder} />
+      )}
+    </Sheet>
   );
 }

@@ -5,11 +5,11 @@ import { orAfter } from '../../helpers/async.helper';
 import { STORE_PATIENCE_MS } from '../../stores/entitlement.store';
 import { useCore } from '../useCore';
 
-/** The plans at the store's prices, yearly first. They are asked for anew with each paywall. */
-export function usePlansQuery() {
+/** The subscriptions at the store's prices, yearly first. They are asked for anew with each paywall. */
+export function useProductsQuery() {
   const { billing } = useCore().services;
 
-  async function getPlans() {
+  async function getProducts() {
     const products = await orAfter(billing.getProducts(), STORE_PATIENCE_MS, []);
     if (products.length === 0) throw new BillingError('unreachable');
     return Object.values(PRODUCT_IDS).flatMap((id) =>
@@ -17,5 +17,10 @@ export function usePlansQuery() {
     );
   }
 
-  return useQuery({ queryKey: KEYS.plans, queryFn: getPlans, staleTime: 'static', gcTime: 0 });
+  return useQuery({
+    queryKey: KEYS.products,
+    queryFn: getProducts,
+    staleTime: 'static',
+    gcTime: 0,
+  });
 }

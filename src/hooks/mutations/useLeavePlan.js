@@ -1,0 +1,4 @@
+import { leavePlan } from '../../database/plans.sql';
+import { useDatabaseMutation } from './useDatabaseMutation';
+
+export const useLeavePlan = () => useDatabaseMutation(leavePlan);
