@@ -7,6 +7,7 @@ import { CoreProvider } from './src/providers/CoreProvider';
 import { NoticeHost } from './src/providers/NoticeHost';
 import { OverlayHost } from './src/providers/OverlayHost';
 import { QueryProvider } from './src/providers/QueryProvider';
+import { TapShield } from './src/providers/TapShield';
 import { Upkeep } from './src/providers/Upkeep';
 import { CrashScreen } from './src/screens/Failure/CrashScreen';
 import { lightTheme } from './src/theme';
@@ -16,18 +17,20 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <PaperProvider theme={lightTheme}>
-          <CrashBoundary onError={services.crashReports.report} Fallback={CrashScreen}>
-            <CoreProvider services={services}>
-              <QueryProvider>
-                <NoticeHost>
-                  <OverlayHost>
-                    <RootStack />
-                  </OverlayHost>
-                </NoticeHost>
-                <Upkeep />
-              </QueryProvider>
-            </CoreProvider>
-          </CrashBoundary>
+          <TapShield>
+            <CrashBoundary onError={services.crashReports.report} Fallback={CrashScreen}>
+              <CoreProvider services={services}>
+                <QueryProvider>
+                  <NoticeHost>
+                    <OverlayHost>
+                      <RootStack />
+                    </OverlayHost>
+                  </NoticeHost>
+                  <Upkeep />
+                </QueryProvider>
+              </CoreProvider>
+            </CrashBoundary>
+          </TapShield>
         </PaperProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

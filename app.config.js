@@ -45,7 +45,11 @@ module.exports = {
       // Notifee adds this folder itself, but too late for Expo's on-demand Gradle set-up.
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
+    // Or three-button navigation would put a pale bar under the charcoal screens.
+    ['expo-navigation-bar', { enforceContrast: false }],
     './plugins/withNotificationIcon',
+    './plugins/withSteadyActivity',
+    './plugins/withoutDevMenuGestures',
     ...sentryPlugins,
   ],
   extra: { sentryDsn: process.env.SENTRY_DSN },

@@ -58,8 +58,13 @@ export function createFakeBilling(clock, startMode = 'new') {
   return {
     getProducts: () =>
       answer([
-        { productId: PRODUCT_IDS.monthly, price: '€4.99', trialDays: 0 },
-        { productId: PRODUCT_IDS.yearly, price: '€29.99', trialDays: hasHadTrial ? 0 : TRIAL_DAYS },
+        { productId: PRODUCT_IDS.monthly, price: '€4.99', priceMicros: 4_990_000, trialDays: 0 },
+        {
+          productId: PRODUCT_IDS.yearly,
+          price: '€29.99',
+          priceMicros: 29_990_000,
+          trialDays: hasHadTrial ? 0 : TRIAL_DAYS,
+        },
       ]),
     getEntitlement: () => answer(owned),
     restore: () => answer(owned),

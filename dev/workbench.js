@@ -11,6 +11,7 @@ import { createBrowserFiles } from './browserFiles';
 import { createFakeMicrophone } from './microphone.fake';
 import { createFakeMotionSensors } from './motionSensors.fake';
 import { addSampleHistory } from './sampleHistory';
+import { createSensorTape } from './sensorTape';
 
 const STORE_MODE_KEY = 'dev.storeMode';
 const SAMPLE_HISTORY_DAYS = 150;
@@ -41,11 +42,14 @@ export function createWorkbench(real) {
   const { clock, storage } = real;
   const billing = createFakeBilling(clock);
   const sensors = Platform.OS === 'web' ? createFakeMotionSensors(clock) : null;
-  const services = { ...real, billing, ...(sensors && browserStandIns(real, sensors)) };
+  const standIns = { ...real, billing, ...(sensors && browserStandIns(real, sensors)) };
+  const tape = createSensorTape(standIns);
+  const services = { ...standIns, ...tape.sensors };
 
   return {
     services,
     sensors,
+    saveTape: tape.save,
 
     /** A real store remembers a subscription, so the fake picks up where the app left it. */
     async restoreStore() {

@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import { DAY_MS } from '../src/domain/progress/dates';
-import { nextReminderAt, reminderAtAfter } from '../src/domain/progress/reminder';
 import { createEmitter } from '../src/helpers/emitter.helper';
 
 /**
@@ -10,16 +9,18 @@ import { createEmitter } from '../src/helpers/emitter.helper';
 export function createFakeReminders(clock) {
   const taps = createEmitter();
   const system = { isPermitted: true, lateMs: 0 };
-  const calls = [];
   const shown = [];
   let trigger = null;
 
   function deliverDue() {
     for (; trigger && trigger.nextAt + system.lateMs <= clock.now(); trigger.nextAt += DAY_MS) {
-      if (system.isPermitted) {
-        shown.push(dayjs(trigger.nextAt + system.lateMs).format('YYYY-MM-DD HH:mm'));
-      }
+      if (system.isPermitted) shown.push(trigger.nextAt + system.lateMs);
     }
+  }
+
+  function setTrigger(firstAt) {
+    deliverDue();
+    trigger = firstAt && { nextAt: firstAt.valueOf() };
   }
 
   return {
@@ -28,25 +29,24 @@ export function createFakeReminders(clock) {
     onTap: taps.subscribe,
 
     async schedule(time) {
-      deliverDue();
-      calls.push(['schedule', time]);
-      trigger = { time, nextAt: nextReminderAt(time, clock.now()) };
+      const todayAt = dayjs(dayjs(clock.now()).format(`YYYY-MM-DD ${time}`));
+      setTrigger(todayAt.isAfter(clock.now()) ? todayAt : todayAt.add(1, 'day'));
     },
+    cancel: async (date, time) => setTrigger(dayjs(`${date} ${time}`).add(1, 'day')),
+    cancelAll: async () => setTrigger(null),
 
-    async cancel(date) {
+    async lastShownAt() {
       deliverDue();
-      calls.push(['cancel', date]);
-      trigger = date ? { ...trigger, nextAt: reminderAtAfter(date, trigger.time) } : null;
+      return shown.at(-1) ?? 0;
     },
 
     system,
-    calls,
     tap: taps.emit,
 
     /** The local times of all notifications so far. */
     delivered() {
       deliverDue();
-      return shown;
+      return shown.map((at) => dayjs(at).format('YYYY-MM-DD HH:mm'));
     },
   };
 }

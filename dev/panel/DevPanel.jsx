@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { DEMO } from '../../src/domain/access/allowance';
 import { STORE_MODES } from '../billing.fake';
 import { DevButton, DevSection } from './DevControls';
@@ -11,12 +12,28 @@ export const FRAMES = [
 
 const SPENT_DEMO = { swingsLeft: 0, workoutsLeft: 0, replaysLeft: 0 };
 
+function TapeControls({ saveTape }) {
+  const [status, setStatus] = useState('taped during sessions');
+  const save = () =>
+    saveTape().then(
+      (name) => setStatus(name ?? 'not saved'),
+      (error) => setStatus(error.message),
+    );
+
+  return (
+    <DevSection title={`Sensors: ${status}`}>
+      <DevButton label="Save the last minute" onPress={save} />
+    </DevSection>
+  );
+}
+
 export function DevPanel({ workbench, storeMode, onStoreMode, frame, onFrame, restartAfter }) {
   return (
     <>
       {workbench.sensors && (
         <MotionControls sensors={workbench.sensors} restartAfter={restartAfter} />
       )}
+      <TapeControls saveTape={workbench.saveTape} />
       <DevSection title="Store">
         {STORE_MODES.map((mode) => (
           <DevButton

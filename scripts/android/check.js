@@ -51,6 +51,7 @@ describe('the release bundle', () => {
 
 describe('the Android project', () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'thwock-'));
+  const read = (file) => readFileSync(path.join(folder, 'android', file), 'utf8');
   before(() => prebuildIn(folder));
   after(() => rmSync(folder, { recursive: true }));
 
@@ -72,6 +73,25 @@ describe('the Android project', () => {
     assert.equal((await manifestIn(folder)).application[0].$['android:allowBackup'], 'false');
   });
 
+  test('keeps its activity through a change of font size or language', async () => {
+    const [activity] = (await manifestIn(folder)).application[0].activity;
+    assert.match(activity.$['android:configChanges'], /density.*fontScale.*locale/);
+  });
+
+  test('switches the dev menu’s gestures off, in debug builds only', () => {
+    assert.match(
+      read('app/src/main/java/app/thwock/MainApplication.kt'),
+      /if \(BuildConfig.DEBUG\) \{[^}]*"motionGestureEnabled", false/,
+    );
+  });
+
+  test('puts no pale bar behind the navigation buttons', () => {
+    assert.match(
+      read('app/src/main/res/values/styles.xml'),
+      /android:enforceNavigationBarContrast"[^>]*>false/,
+    );
+  });
+
   test('holds the reminder’s small icon', () => {
     assert.ok(
       existsSync(
@@ -81,10 +101,7 @@ describe('the Android project', () => {
   });
 
   test('tells Gradle where notifee’s core is', () => {
-    assert.match(
-      readFileSync(path.join(folder, 'android/gradle.properties'), 'utf8'),
-      /@notifee\/react-native\/android\/libs/,
-    );
+    assert.match(read('gradle.properties'), /@notifee\/react-native\/android\/libs/);
   });
 });
 

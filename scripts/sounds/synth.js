@@ -1,7 +1,7 @@
 import { seededRandom } from '../../dev/seededRandom';
 import { range, sum } from '../../src/domain/math';
 
-export const SAMPLE_RATE_HZ = 44_100;
+export const SAMPLE_RATE_HZ = 48_000;
 
 // A voice is a function from seconds to amplitude, called once for each sample, in order.
 

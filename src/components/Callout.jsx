@@ -12,6 +12,7 @@ export function Callout({
   message,
   actionLabel,
   onAction,
+  onDismiss,
 }) {
   const theme = useTheme();
   const backgroundColor = isProblem ? theme.colors.errorContainer : theme.colors.surfaceVariant;
@@ -32,6 +33,11 @@ export function Callout({
       {onAction && (
         <ActionButton mode="outlined" onPress={onAction}>
           {actionLabel}
+        </ActionButton>
+      )}
+      {onDismiss && (
+        <ActionButton mode="text" onPress={onDismiss}>
+          Not now
         </ActionButton>
       )}
     </View>

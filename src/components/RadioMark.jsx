@@ -1,12 +1,10 @@
-import { Icon, useTheme } from 'react-native-paper';
+import { View } from 'react-native';
+import { RadioButton } from 'react-native-paper';
+import { styles } from '../styles/controls.styles';
 
-export function RadioMark({ isChosen }) {
-  const { primary, outline } = useTheme().colors;
-  return (
-    <Icon
-      source={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
-      size={24}
-      color={isChosen ? primary : outline}
-    />
-  );
-}
+/** Only the mark. The row that holds it is the radio button. */
+export const RadioMark = ({ isChosen }) => (
+  <View aria-hidden style={styles.radioMark}>
+    <RadioButton.Android status={isChosen ? 'checked' : 'unchecked'} />
+  </View>
+);

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -19,6 +20,7 @@ export function Screen({ isTab = false, children }) {
   return (
     <Fill style={ground}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NavigationBar style={theme.dark ? 'light' : 'dark'} />
       {children}
     </Fill>
   );

@@ -1,4 +1,4 @@
-import { Text } from 'react-native-paper';
+import { Appbar, Text } from 'react-native-paper';
 import { useLeave } from '../hooks/useLeave';
 import { styles } from '../styles/navigation.styles';
 import { IconAction } from './IconAction';
@@ -17,20 +17,19 @@ export function TabTitle({ title, titleStyle, children }) {
 }
 
 /** The bar of a screen that lies over the tabs. */
-export function TopBar({ title, closes = false, children }) {
+export function TopBar({ title = '', closes = false, children }) {
   const leave = useLeave();
 
   return (
-    <Row style={styles.bar}>
+    // The screen keeps clear of the status bar itself.
+    <Appbar.Header statusBarHeight={0} style={styles.bar}>
       <IconAction
         icon={closes ? 'close' : 'arrow-left'}
         label={closes ? 'Close' : 'Back'}
         onPress={leave}
       />
-      <Text variant="titleLarge" role="heading" numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
+      <Appbar.Content title={title} style={styles.barTitle} />
       {children}
-    </Row>
+    </Appbar.Header>
   );
 }

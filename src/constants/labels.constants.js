@@ -32,4 +32,9 @@ export const LEVEL_LABELS = {
 
 export const UNIT_LABELS = { kmh: 'km/h', mph: 'mph' };
 
-export const PLAN_LABELS = { [PRODUCT_IDS.yearly]: 'Yearly', [PRODUCT_IDS.monthly]: 'Monthly' };
+export const PRODUCT_LABELS = { [PRODUCT_IDS.yearly]: 'Yearly', [PRODUCT_IDS.monthly]: 'Monthly' };
+
+export const LAPSE_TEXTS = {
+  ended: { title: 'Pro has ended', detail: 'Everything is kept' },
+  unconfirmed: { title: 'Couldn’t confirm Pro', detail: 'Go online to check it' },
+};

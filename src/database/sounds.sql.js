@@ -12,3 +12,6 @@ export const insertSound = (db, { id, name, fileName, onsetMs }) =>
     VALUES (${id}, ${name}, ${fileName}, ${onsetMs})`);
 
 export const deleteSound = (db, id) => db.run(sql`DELETE FROM sounds WHERE id = ${id}`);
+
+export const renameSound = (db, { id, name }) =>
+  db.run(sql`UPDATE sounds SET name = ${name} WHERE id = ${id}`);

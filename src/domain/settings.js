@@ -27,6 +27,7 @@ export const settingsSchema = z.object({
   soundId: z.string().catch(SPORT_SOUND_ID),
   shuffle: z.boolean().catch(false),
   dynamicHit: z.boolean().catch(false),
+  vibrate: z.boolean().catch(true),
   speakSpeed: z.boolean().catch(false),
   // On in a new install, but damage must not undo a player's "no".
   crashReports: z.boolean().catch(false),

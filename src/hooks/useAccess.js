@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { accessFor } from '../domain/access/access';
+import { standingAt } from '../domain/access/entitlement';
 import { useCore } from './useCore';
 
 export const useAllowance = () => useStore(useCore().stores.allowance, (state) => state.allowance);
@@ -17,11 +18,13 @@ export function useAccess() {
   );
 }
 
+export function useStanding() {
+  const entitlement = useEntitlement();
+  return useStore(useCore().stores.time, ({ now }) => standingAt(entitlement, now));
+}
+
 /** True while the store may yet say that a lapsed Pro has renewed. Sell nothing until it has. */
 export function useIsAwaitingRenewal() {
-  const { isPro } = useAccess();
-  return useStore(
-    useCore().stores.entitlement,
-    ({ isChecking, entitlement }) => isChecking && entitlement.isPro && !isPro,
-  );
+  const isChecking = useStore(useCore().stores.entitlement, (state) => state.isChecking);
+  return useStanding() === 'unconfirmed' && isChecking;
 }

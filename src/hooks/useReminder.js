@@ -1,15 +1,13 @@
-import { useStore } from 'zustand';
 import { FAILURES } from '../constants/failures.constants';
 import { useCore } from './useCore';
 import { useSettings } from './useSettings';
 
 export function useReminder() {
   const { services, stores, fail } = useCore();
-  const { isDenied, turnOn } = useStore(stores.reminder);
+  const { turnOn } = stores.reminder.getState();
   const { settings, change } = useSettings();
 
   return {
-    isDenied,
     isOn: settings.reminderOn,
     time: settings.reminderTime,
     setOn: (isOn) => (isOn ? turnOn() : change({ reminderOn: false })),

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { createSwingSession } from '../session/swingSession';
 import { currentSettings } from '../stores/current';
 import { useCore } from './useCore';
+import { useTapShield } from './useTapShield';
 
 /** Runs a session in the mode that `modeOf(settings)` gives, while the component is mounted. */
 export function useSession(modeOf) {
@@ -14,5 +15,8 @@ export function useSession(modeOf) {
     return session.close;
   }, [session]);
 
-  return { session, live: useStore(session.live) };
+  const live = useStore(session.live);
+  useTapShield(`${live.run.phase} ${live.run.index}`);
+
+  return { session, live };
 }

@@ -4,10 +4,11 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { ROUTES } from '../constants/routes.constants';
 import { useCore } from '../hooks/useCore';
+import { useTapShield } from '../hooks/useTapShield';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { CaptureScreen } from '../screens/Replays/CaptureScreen';
 import { HittingScreen } from '../screens/Session/HittingScreen';
@@ -36,6 +37,8 @@ const getViewer = () => require('../screens/Replays/ViewerScreen').ViewerScreen;
 
 export function RootStack() {
   const { crashReports, reminders } = useCore().services;
+  const [topKey, setTopKey] = useState(null);
+  useTapShield(topKey);
   const navigation = useNavigationContainerRef();
 
   useEffect(
@@ -49,12 +52,13 @@ export function RootStack() {
     [navigation, reminders],
   );
 
+  function onStateChange({ routes }) {
+    setTopKey(routes.length > 1 ? routes.at(-1).key : null);
+    crashReports.noteScreen(navigation.getCurrentRoute().name);
+  }
+
   return (
-    <NavigationContainer
-      ref={navigation}
-      theme={THEME}
-      onStateChange={() => crashReports.noteScreen(navigation.getCurrentRoute().name)}
-    >
+    <NavigationContainer ref={navigation} theme={THEME} onStateChange={onStateChange}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name={ROUTES.tabs} component={Tabs} />
         <Stack.Screen name={ROUTES.builder} component={BuilderScreen} />

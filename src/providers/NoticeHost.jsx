@@ -7,6 +7,7 @@ import { IconAction } from '../components/IconAction';
 import { Row } from '../components/Row';
 import { UNSAVED } from '../constants/failures.constants';
 import { useCore } from '../hooks/useCore';
+import { useTapShield } from '../hooks/useTapShield';
 import { styles } from '../styles/navigation.styles';
 import { colors } from '../theme';
 
@@ -21,6 +22,7 @@ export function NoticeHost({ children }) {
     Object.keys(UNSAVED)
       .map((subject) => unsaved[subject])
       .find(Boolean);
+  useTapShield(Boolean(text));
 
   useEffect(() => {
     if (!message) return undefined;

@@ -50,7 +50,7 @@ export function createServices() {
     links: createLinks(),
     locale,
     recorder: createRecorder(),
-    reminders: createReminders(clock),
+    reminders: createReminders({ clock, storage, crashReports }),
     soundFiles: createSoundFiles(),
     sounds: createSounds(report),
     speech: createSpeech(report),

@@ -5,15 +5,17 @@ import notifee, {
   RepeatFrequency,
   TriggerType,
 } from '@notifee/react-native';
+import { z } from 'zod';
 import { nextReminderAt, reminderAtAfter } from '../domain/progress/reminder';
 import { createEmitter } from '../helpers/emitter.helper';
+import { createSavedObject } from '../storage/savedObject';
 
 const ID = 'daily-reminder';
 
 const NOTIFICATION = {
   id: ID,
-  title: 'Today’s ring is still open',
-  body: 'A few minutes of swings will close it.',
+  title: 'Today’s goal is still open',
+  body: 'A few minutes of swings will reach it.',
   android: { channelId: ID, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
 };
 
@@ -31,14 +33,19 @@ async function repeatDailyFrom(timestamp) {
 const allowsReminders = async ({ authorizationStatus }) =>
   authorizationStatus === AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked(ID));
 
-export function createReminders(clock) {
+export function createReminders(services) {
+  const { clock, crashReports } = services;
+  const shown = createSavedObject(services, 'reminderShown', z.object({ at: z.number().catch(0) }));
   const taps = createEmitter();
   const onEvent = async ({ type }) => {
     if (type === EventType.PRESS) taps.emit();
+    // With the app closed, Android starts our JavaScript just for this.
+    if (type === EventType.DELIVERED) {
+      await shown.save({ at: clock.now() }).catch(crashReports.report);
+    }
   };
   notifee.onBackgroundEvent(onEvent);
   notifee.onForegroundEvent(onEvent);
-  let scheduledTime = null;
 
   return {
     /** Asks the player if Android still allows that. Resolves to whether reminders may show. */
@@ -46,17 +53,13 @@ export function createReminders(clock) {
     isPermitted: async () => allowsReminders(await notifee.getNotificationSettings()),
 
     /** Daily at `time`, "HH:mm", in place of any earlier schedule. */
-    schedule(time) {
-      scheduledTime = time;
-      return repeatDailyFrom(nextReminderAt(time, clock.now()));
-    },
+    schedule: (time) => repeatDailyFrom(nextReminderAt(time, clock.now())),
 
-    /** Cancels the reminders up to `date` from the last `schedule`, or with no date, all. */
-    async cancel(date) {
-      if (date) await repeatDailyFrom(reminderAtAfter(date, scheduledTime));
-      else await notifee.cancelTriggerNotification(ID);
-    },
+    /** One day of a trigger cannot be skipped, so it starts again at `time` on the day after. */
+    cancel: (date, time) => repeatDailyFrom(reminderAtAfter(date, time)),
+    cancelAll: () => notifee.cancelTriggerNotification(ID),
 
+    lastShownAt: async () => (await shown.load())?.at ?? 0,
     onTap: taps.subscribe,
   };
 }

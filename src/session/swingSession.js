@@ -64,7 +64,7 @@ export function createSwingSession(core, mode) {
   function onHit({ tMs, strength }) {
     if (!pickAt(feed.steadyMsOf(tMs))) return;
     outputs.soundboard.playHit(strength);
-    haptics.hit();
+    if (settings.vibrate) haptics.hit();
     uncountedHitMs = feed.steadyMsOf(tMs);
   }
 

@@ -28,7 +28,8 @@ export async function openEntitlementStore({ services, save }) {
     function accept(answer, number) {
       if (number > lastAnswered) {
         lastAnswered = number;
-        set({ entitlement: { ...answer, lastCheckedAt: clock.now() } });
+        const hadPro = get().entitlement.hadPro || get().entitlement.isPro;
+        set({ entitlement: { ...answer, hadPro, lastCheckedAt: clock.now() } });
         save('entitlement', write);
       }
       if (answer.isPro) return 'pro';

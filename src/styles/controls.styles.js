@@ -25,6 +25,7 @@ export const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { gap: space.xs, paddingHorizontal: space.lg },
   chip: { paddingHorizontal: space.md },
+  radioMark: { margin: -6, pointerEvents: 'none' },
   field: { gap: space.sm },
 
   sports: { flexDirection: 'row', gap: space.sm },

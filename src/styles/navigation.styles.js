@@ -11,7 +11,8 @@ export const styles = StyleSheet.create({
   },
 
   tabTitle: { minHeight: 64, paddingHorizontal: space.lg },
-  bar: { minHeight: 56, gap: 0, paddingHorizontal: space.xs },
+  bar: { height: 56, backgroundColor: 'transparent' },
+  barTitle: { marginLeft: 0 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
 
   pill: {

@@ -1,9 +1,33 @@
 import { StyleSheet } from 'react-native';
-import { colors, space } from '../theme';
+import { colors, radius, space } from '../theme';
 
 export const styles = StyleSheet.create({
-  pitch: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
+  picture: {
+    flexGrow: 1,
+    minHeight: 104,
+    maxHeight: 150,
+    padding: space.lg,
+    borderRadius: radius.lg,
+    overflow: 'hidden',
+  },
+  pitch: { gap: space.xs },
 
-  plan: { borderWidth: 2, borderColor: colors.slate },
+  products: { flexDirection: 'row', gap: space.sm },
+  product: {
+    flex: 1,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 2,
+    borderRadius: radius.md,
+    borderColor: colors.slate,
+    backgroundColor: colors.slate,
+  },
   chosen: { borderColor: colors.ball },
+  productName: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
+  saving: { color: colors.ball },
 });

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { SAMPLE_RATE_HZ } from '../../scripts/sounds/synth';
+import { max } from 'd3-array';
 import { range, sum } from '../../src/domain/math';
 import { BUILT_IN_SOUNDS, clipOf } from '../../src/domain/sound/sounds';
 import { STRENGTHS } from '../../src/domain/swing/speed';
 
+const SAMPLES_PER_MS = 48;
 const WAV_HEADER_BYTES = 44;
 
 function levelsOf(clip) {
@@ -15,8 +16,20 @@ describe.each(BUILT_IN_SOUNDS)('$name', (sound) => {
   const clips = STRENGTHS.map((strength) => levelsOf(clipOf(sound, strength)));
 
   test('is loud within 5 ms of its start', () => {
-    const starts = clips.map((levels) => Math.max(...levels.slice(0, 0.005 * SAMPLE_RATE_HZ)));
+    const starts = clips.map((levels) => Math.max(...levels.slice(0, 5 * SAMPLES_PER_MS)));
     expect(Math.min(...starts)).toBeGreaterThan(0.4);
+  });
+
+  test('is at 48 kHz, which Android plays without converting', () => {
+    expect(readFileSync(`assets/sounds/${sound.id}-hard.wav`).readUInt32LE(24)).toBe(48_000);
+  });
+
+  test('has died away by the time that it is rewound', () => {
+    const tails = clips.map((levels) =>
+      max(levels.slice(clipOf(sound, 'hard').lengthMs * SAMPLES_PER_MS)),
+    );
+
+    expect(Math.max(...tails)).toBeLessThan(0.01);
   });
 
   test('grows louder from soft to hard', () => {

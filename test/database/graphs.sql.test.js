@@ -26,6 +26,17 @@ const anyPeriod = fc
 
 const within = ({ from, to }, swings) => swings.filter(({ date }) => from <= date && date <= to);
 
+function plainSummaryOf(swings) {
+  const speeds = swings.map((swing) => swing.ballSpeedMps);
+  const total = speeds.reduce((sum, speed) => sum + speed);
+  // The gyroscope clips the fastest swings, so if any was clipped, the best was.
+  const saturated = swings.some((swing) => swing.saturated);
+  return {
+    best: { ballSpeedMps: expect.closeTo(Math.max(...speeds)), saturated },
+    average: { ballSpeedMps: expect.closeTo(total / speeds.length), saturated },
+  };
+}
+
 const forAnyHistory = (check) =>
   fc.assert(
     fc.asyncProperty(anySwings, anyPeriod, async (fields, period) => {

@@ -2,7 +2,14 @@ import { createEmitter } from '../../src/helpers/emitter.helper';
 
 // expo-audio as its Android source behaves, for the tests of the services that call it.
 
-export const audio = { mode: null, players: [], recorders: [], heard: [], failsToStop: false };
+export const audio = {
+  mode: null,
+  players: [],
+  recorders: [],
+  heard: [],
+  calls: [],
+  failsToStop: false,
+};
 
 export async function setAudioModeAsync(mode) {
   audio.mode = mode;
@@ -19,6 +26,7 @@ export function createAudioPlayer(firstSource) {
     if (!playsWhenReady || positionSec === null) return;
     audio.heard.push({ source, fromSec: positionSec });
     positionSec = null;
+    setImmediate(() => statuses.emit({ didJustFinish: true }));
   }
 
   const player = {
@@ -32,10 +40,12 @@ export function createAudioPlayer(firstSource) {
       run();
     },
     async seekTo(seconds) {
+      audio.calls.push('seekTo');
       positionSec = seconds;
       run();
     },
     play() {
+      audio.calls.push('play');
       playsWhenReady = true;
       run();
     },
@@ -43,7 +53,7 @@ export function createAudioPlayer(firstSource) {
     remove() {},
     release: () => (player.isReleased = true),
   };
-  player.replace(firstSource);
+  if (firstSource) player.replace(firstSource);
   audio.players.push(player);
   return player;
 }

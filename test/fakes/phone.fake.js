@@ -75,7 +75,7 @@ export function createPhone({
       },
     }),
     gyroscope: sensors.gyroscope,
-    haptics: { hit: () => (seen.vibrations += 1) },
+    haptics: { hit: () => (seen.vibrations += 1), tick() {} },
     ids: { next: randomUUID },
     keepAwake: { hold: () => (seen.isAwake = true), release: () => (seen.isAwake = false) },
     links: {

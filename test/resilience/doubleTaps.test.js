@@ -10,6 +10,7 @@ import {
   storedCount,
   swing,
   tap,
+  tapHastily,
   type,
 } from '../support/player';
 import { openBuilder, openOwnWorkout, repsBlock, startOwnWorkout } from '../support/workouts';
@@ -76,4 +77,45 @@ test('the paywall buys once', async () => {
   await doubleTap('Left in your demo');
   await doubleTap('Start free trial');
   expect(purchase).toHaveBeenCalledTimes(1);
+});
+
+describe('a second tap 200 ms later misses what took the first one’s place', () => {
+  const THREE_BLOCKS = [
+    repsBlock('forehand', 2, 20),
+    repsBlock('backhand', 2),
+    repsBlock('serve', 2),
+  ];
+  const tapping =
+    (open, ...names) =>
+    async () => {
+      await open();
+      for (const name of names) await tap(name);
+    };
+  const openWorkout = () => openOwnWorkout(THREE_BLOCKS);
+  const startWorkout = () => startOwnWorkout(THREE_BLOCKS);
+  const openSettings = () => launchApp().then(() => openTab('Settings'));
+  const endDemo = async () => swing(await startFreeHitting({ demo: { swingsLeft: 1 } }), whip());
+
+  test.each([
+    ['Stop', 'Done', 'Keep going', startFreeHitting],
+    ['Pause', 'Resume', 'Paused', startFreeHitting],
+    ['End', 'Done', 'Keep going', startWorkout],
+    ['Skip', 'Skip', 'Rest', startWorkout],
+    ['Start', 'End', 'Take your grip', openWorkout],
+    ['Record a stroke', 'Cancel', 'Take your grip', tapping(launchApp, 'Shot Analysis')],
+    ['Remove block 1', 'Remove block 1', '2. Serve', tapping(openWorkout, 'Edit')],
+    ['Done', 'Save', '4. Serve', tapping(openWorkout, 'Edit', 'Add block')],
+    ['Done', 'Close', 'Thwock Pro', endDemo],
+    ['Stop', 'Keep', 'Redo', tapping(openSettings, 'Hit sounds', 'Record your own', 'Record')],
+    ['Hit sounds', 'Back', 'Shuffle', openSettings],
+  ])('%s and then %s leaves "%s"', async (first, second, expected, prepare) => {
+    await prepare();
+    await wait(500);
+
+    await tapHastily(first);
+    await tapHastily(second);
+    await wait(500);
+
+    expect(find(expected)).toBeVisible();
+  });
 });

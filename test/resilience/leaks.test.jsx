@@ -55,6 +55,7 @@ async function rendersForThreeWhips(rateHz) {
   );
   await wait(800);
   await startSession('Free Hitting');
+  await wait(500);
   onRender.mockClear();
 
   await swing(phone, whips(3));

@@ -40,7 +40,10 @@ describe.each(FORMATS)('data in %s', (format) => {
 
   test('keeps the demo counters', async () => {
     await launch('expired');
-    expect(find('7 swings · 1 workout · 4 replays')).toBeVisible();
+    await tap('Pro has ended');
+    for (const left of ['7 Free Hitting swings', '1 workout', '4 Shot Analysis replays']) {
+      expect(find(left)).toBeVisible();
+    }
   });
 
   test('keeps the totals and records', async () => {

@@ -1,6 +1,6 @@
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { momentOf } from '../../src/domain/progress/dates';
-import { createClock } from '../../src/services/clock.service';
+import { createPhone } from '../fakes/phone.fake';
 import { freezeTimeAt } from '../support/time';
 
 // Notifee's own JavaScript runs, so its checks of our calls do too. Only its native half is ours.
@@ -17,7 +17,7 @@ NativeModules.NotifeeApiModule = native;
 
 function setUp() {
   freezeTimeAt('2027-03-10 10:00');
-  return require('../../src/services/reminders.service').createReminders(createClock());
+  return require('../../src/services/reminders.service').createReminders(createPhone().services);
 }
 
 const lastCall = () => native.createTriggerNotification.mock.lastCall;
@@ -41,9 +41,21 @@ test('cancelling a date starts the same trigger on the day after', async () => {
   await reminders.schedule('18:00');
   const [{ id }] = lastCall();
 
-  await reminders.cancel('2027-03-10');
+  await reminders.cancel('2027-03-10', '18:00');
 
   expect(lastCall()).toMatchObject([{ id }, { timestamp: momentOf('2027-03-11', '18:00') }]);
+});
+
+test('it notes when Android shows a reminder', async () => {
+  const reminders = setUp();
+  const { EventType } = require('@notifee/react-native');
+
+  DeviceEventEmitter.emit('app.notifee.notification-event', {
+    type: EventType.DELIVERED,
+    detail: {},
+  });
+
+  expect(await reminders.lastShownAt()).toBe(momentOf('2027-03-10', '10:00'));
 });
 
 test.each([

@@ -1,6 +1,8 @@
+import { Asset } from 'expo-asset';
 import { range } from '../../src/domain/math';
 import { createSounds } from '../../src/services/sounds.service';
 import { audio } from '../fakes/expoAudio.fake';
+import { freezeTimeAt } from '../support/time';
 
 jest.mock('expo-audio', () => require('../fakes/expoAudio.fake'));
 
@@ -16,6 +18,40 @@ test('a clip sounds every time that it is played', async () => {
   await pool.load([clip('hit')]);
   range(3).forEach(() => pool.play(clip('hit')));
   expect(audio.heard).toHaveLength(3);
+});
+
+test('a hit that follows a finished one needs no seek', async () => {
+  await pool.load([clip('hit')]);
+  pool.play(clip('hit'));
+  await new Promise(setImmediate);
+  audio.calls = [];
+
+  pool.play(clip('hit'));
+
+  expect(audio.calls).toEqual(['play']);
+  expect(audio.heard).toHaveLength(2);
+});
+
+test('a short hit is rewound without waiting for its padding to end', async () => {
+  freezeTimeAt('2027-03-10 10:00');
+  await pool.load([clip('hit', { lengthMs: 600 })]);
+  audio.calls = [];
+
+  pool.play(clip('hit'));
+  jest.advanceTimersByTime(600);
+
+  expect(audio.calls).toEqual(['play', 'seekTo']);
+});
+
+test('a built-in sound plays from a file on the phone', async () => {
+  jest
+    .spyOn(Asset, 'fromModule')
+    .mockReturnValue({ downloadAsync: async () => ({ localUri: 'file:///cache/go.wav' }) });
+  await pool.load([{ id: 'go' }]);
+
+  pool.play({ id: 'go' });
+
+  expect(audio.heard).toMatchObject([{ source: 'file:///cache/go.wav' }]);
 });
 
 test('an own sound plays from its onset', async () => {

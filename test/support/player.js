@@ -11,6 +11,16 @@ import { expectWarnings } from './warnings';
 export const find = (name) =>
   screen.queryAllByLabelText(name).at(-1) ?? screen.getAllByText(name).at(-1);
 
+const isShielded = () =>
+  screen.queryByTestId('tap-shield', { includeHiddenElements: true }) !== null;
+
+/** A tap that is over in 200 ms and waits for nothing. Any shield takes it, as it would a finger's. */
+export async function tapHastily(name) {
+  const target = find(name);
+  if (!isShielded()) fireEvent.press(target);
+  await wait(200);
+}
+
 export async function tap(name) {
   fireEvent.press(find(name));
   await wait(500);

@@ -1,13 +1,15 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { useEntitlement } from '../../hooks/useAccess';
-import { PENDING_MESSAGE, useBilling } from '../../hooks/useBilling';
+import { useStanding } from '../../hooks/useAccess';
+import { useBilling } from '../../hooks/useBilling';
 import { styles } from '../../styles/paywall.styles';
 import { ActionButton } from '../ActionButton';
 import { IconLine } from '../IconLine';
+import { Note } from '../Note';
 import { ScreenBody } from '../Screen';
-import { PlanPicker } from './PlanPicker';
+import { DemoLeft } from './DemoLeft';
+import { ProductPicker } from './ProductPicker';
+import { ProPicture } from './ProPicture';
 
 const REASONS = {
   freeHitting: 'You’ve used your demo swings',
@@ -15,6 +17,7 @@ const REASONS = {
   capture: 'You’ve used your demo replays',
   speeds: 'See the speed of every swing',
   builder: 'Build your own workouts',
+  plan: 'Follow the four-week plan',
   graphs: 'See your progress in graphs',
   customGoal: 'Set any daily goal',
   sounds: 'Choose your own hit sound',
@@ -22,25 +25,25 @@ const REASONS = {
 };
 
 export function ProOffer({ feature }) {
-  const [message, setMessage] = useState(null);
-  const { purchase, restore, isBusy } = useBilling(setMessage);
-  const { isPending } = useEntitlement();
+  const billing = useBilling();
+  const hasEnded = useStanding() === 'ended';
 
   return (
     <ScreenBody>
+      <ProPicture />
       <View style={styles.pitch}>
-        <Text variant="headlineSmall">{REASONS[feature] ?? 'Practise without limits'}</Text>
-        <IconLine icon="infinity">Unlimited swings, workouts and 3D replays</IconLine>
-        <IconLine icon="speedometer">Every speed, with records and graphs</IconLine>
-        <IconLine icon="playlist-edit">Your own workouts and daily goal</IconLine>
-        <IconLine icon="waveform">All hit sounds, your own, and sensitivity</IconLine>
+        <Text variant="titleLarge">
+          {hasEnded ? 'Pro has ended' : (REASONS[feature] ?? 'Practise without limits')}
+        </Text>
+        {hasEnded && <Note>Everything you saved is kept.</Note>}
+        <IconLine icon="infinity">Unlimited swings, with every speed</IconLine>
+        <IconLine icon="calendar-check">The four-week plan, and all workouts</IconLine>
+        <IconLine icon="compare">3D replays to compare, then and now</IconLine>
+        <IconLine icon="chart-line">Graphs, and your own drills and sounds</IconLine>
       </View>
-      <PlanPicker
-        isBusy={isBusy}
-        message={isPending ? PENDING_MESSAGE : message}
-        onBuy={purchase}
-      />
-      <ActionButton mode="text" onPress={restore}>
+      <ProductPicker billing={billing} />
+      <DemoLeft />
+      <ActionButton mode="text" loading={billing.busyWith === 'restore'} onPress={billing.restore}>
         Restore purchases
       </ActionButton>
     </ScreenBody>

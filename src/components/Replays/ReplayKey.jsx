@@ -42,10 +42,6 @@ function KeySheet({ model: { sport, hasOwnPath }, onDismiss }) {
           : `In this older replay your phone measured only the ${racket}’s angle and speed.`}{' '}
         The body and the ball’s flight are only there to help you picture it.
       </Note>
-      <Note>
-        Speeds are estimates. They leave out how far your arm travels, so they read lower than a
-        radar would.
-      </Note>
     </Sheet>
   );
 }

@@ -23,6 +23,11 @@ export function FeedbackSettings() {
         onOpen={() => navigation.navigate(ROUTES.sounds)}
       />
       <SwitchRow
+        title="Vibrate on each hit"
+        isOn={settings.vibrate}
+        onChange={(vibrate) => change({ vibrate })}
+      />
+      <SwitchRow
         title="Speak each speed"
         detail="In Free Hitting"
         isOn={settings.speakSpeed}
@@ -32,6 +37,7 @@ export function FeedbackSettings() {
       <WideRow>
         <ChoiceField
           label="Units"
+          hint="Speeds are estimates for a clean hit. They leave out how far your arm travels, so they read lower than a radar would."
           labels={UNIT_LABELS}
           value={settings.units}
           onChange={(units) => change({ units })}

@@ -1,39 +1,34 @@
-import { useLinks } from '../../hooks/useLinks';
+import { momentOf } from '../../domain/progress/dates';
 import { useReminder } from '../../hooks/useReminder';
-import { Callout } from '../Callout';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useToday } from '../../hooks/useToday';
 import { Chevron, ListRow } from '../ListRow';
+import { ReminderProblem } from '../ReminderProblem';
 import { RowGroup } from '../RowGroup';
 import { SwitchRow } from './SettingRows';
 
 export function ReminderSettings() {
-  const { isOn, isDenied, time, setOn, pickTime } = useReminder();
-  const { openAppSettings } = useLinks();
+  const { isOn, time, setOn, pickTime } = useReminder();
+  const { formatTime } = useTimeFormat();
+  const today = useToday();
 
   return (
     <>
       <RowGroup>
         <SwitchRow
           title="Daily reminder"
-          detail="Only if your ring is still open"
+          detail="Only if you haven’t reached your goal"
           isOn={isOn}
           onChange={setOn}
         />
         <ListRow
           title="Reminder time"
-          detail={`Around ${time}`}
+          detail={`Around ${formatTime(momentOf(today, time))}`}
           right={<Chevron />}
           onPress={pickTime}
         />
       </RowGroup>
-      {isDenied && (
-        <Callout
-          isProblem
-          title="Notifications are off for Thwock"
-          message="Allow them in your phone’s settings, then switch the reminder on again."
-          actionLabel="Open phone settings"
-          onAction={openAppSettings}
-        />
-      )}
+      <ReminderProblem />
     </>
   );
 }

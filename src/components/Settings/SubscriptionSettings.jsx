@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, Icon } from 'react-native-paper';
-import { PLAN_LABELS } from '../../constants/labels.constants';
+import { LAPSE_TEXTS, PRODUCT_LABELS } from '../../constants/labels.constants';
 import { ROUTES } from '../../constants/routes.constants';
-import { useAccess, useEntitlement } from '../../hooks/useAccess';
+import { useEntitlement, useStanding } from '../../hooks/useAccess';
 import { useBilling } from '../../hooks/useBilling';
 import { useLinks } from '../../hooks/useLinks';
 import { colors } from '../../theme';
@@ -11,36 +11,39 @@ import { RowGroup } from '../RowGroup';
 import { Tag } from '../Tag';
 
 // Play does not tell an app when a plan renews, so no date is shown.
-function statusOf(isPro, { productId, inTrial, isPending }) {
-  if (isPro) {
+function statusOf(standing, { productId, inTrial, isPending }) {
+  if (standing === 'pro') {
     return {
       title: 'Thwock Pro',
-      detail: `${PLAN_LABELS[productId]} plan${inTrial ? ', in its free trial' : ''}`,
+      detail: `${PRODUCT_LABELS[productId]} plan${inTrial ? ', in its free trial' : ''}`,
     };
   }
   if (isPending) {
     return { title: 'Payment pending', detail: 'Pro starts when Google Play confirms it' };
   }
-  return { title: 'Free plan', detail: 'See what Pro adds' };
+  return LAPSE_TEXTS[standing] ?? { title: 'Free plan', detail: 'See what Pro adds' };
 }
 
 export function SubscriptionSettings() {
-  const { isPro } = useAccess();
+  const standing = useStanding();
   const entitlement = useEntitlement();
   const navigation = useNavigation();
-  const { restore, isBusy } = useBilling();
+  const { restore, busyWith, message } = useBilling();
   const { openSubscription } = useLinks();
 
-  const statusProps = isPro
-    ? { right: <Tag icon="star-four-points">Active</Tag> }
-    : { right: <Chevron />, onPress: () => navigation.navigate(ROUTES.paywall) };
+  const statusProps =
+    standing === 'pro'
+      ? { right: <Tag icon="star-four-points">Active</Tag> }
+      : { right: <Chevron />, onPress: () => navigation.navigate(ROUTES.paywall) };
 
   return (
     <RowGroup title="Subscription">
-      <ListRow {...statusOf(isPro, entitlement)} {...statusProps} />
+      <ListRow {...statusOf(standing, entitlement)} {...statusProps} />
       <ListRow
         title="Restore purchases"
-        right={isBusy && <ActivityIndicator size={20} />}
+        detail={message}
+        aria-live="polite"
+        right={busyWith && <ActivityIndicator size={20} />}
         onPress={restore}
       />
       <ListRow

@@ -6,6 +6,7 @@ import { nameSchema } from '../../domain/typedInput';
 import { useCheckedField } from '../../hooks/useCheckedField';
 import { useLinks } from '../../hooks/useLinks';
 import { useRecorder } from '../../hooks/useRecorder';
+import { useTapShield } from '../../hooks/useTapShield';
 import { styles } from '../../styles/settings.styles';
 import { ActionButton } from '../ActionButton';
 import { Callout } from '../Callout';
@@ -67,6 +68,7 @@ function TakeControls({ recorder: { isRecording, secondsLeft, problem, loudness,
 export function RecorderSheet({ onPreview, onKeep, onDismiss }) {
   const recorder = useRecorder();
   const { take } = recorder;
+  useTapShield(recorder.isRecording);
   const { field, submit } = useCheckedField(nameSchema, 'My sound', (name) => onKeep(take, name));
 
   return (

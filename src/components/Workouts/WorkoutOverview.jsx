@@ -73,7 +73,7 @@ export function WorkoutOverview({ workout, onStart }) {
           <Note centered>
             {access.workouts
               ? 'Starting uses your one demo workout.'
-              : 'You’ve used your demo workout.'}
+              : 'More workouts come with Pro.'}
           </Note>
         )}
         <ActionButton disabled={Boolean(missingSensor)} onPress={() => start('workouts', onStart)}>

@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { PRODUCT_IDS } from './entitlement';
 
 const ENDLESS_RECURRENCE = 1;
 const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
@@ -30,6 +31,16 @@ export function chooseOffer({ productId, offers }, now) {
     productId,
     offerToken: offer.offerToken,
     price: paidPhase.formattedPrice,
+    priceMicros: paidPhase.priceMicros,
     trialDays: dayjs(trialEndsAt).diff(now, 'day'),
   };
+}
+
+/** What a year saves on twelve months, in whole percent rounded down. Zero if either is not on sale. */
+export function yearlySavingOf(products) {
+  const [yearly, monthly] = [PRODUCT_IDS.yearly, PRODUCT_IDS.monthly].map((id) =>
+    products.find(({ productId }) => productId === id),
+  );
+  if (!yearly || !monthly) return 0;
+  return Math.max(0, Math.floor(100 - (100 * yearly.priceMicros) / (12 * monthly.priceMicros)));
 }

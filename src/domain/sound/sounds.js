@@ -27,12 +27,15 @@ export function drawSound(choices, previous, chance) {
   return others[Math.floor(chance * others.length)] ?? previous;
 }
 
+// Every built-in hit has died away by then. The rest of its file is padding.
+const HIT_LENGTH_MS = 600;
+
 // A built-in sound has a file for each strength. A player's own has one, played softer or louder.
 const OWN_SOUND_VOLUMES = { soft: 0.5, medium: 0.8, hard: 1 };
 
 /** What the sounds service plays for `sound` at `strength`. */
 export function clipOf(sound, strength) {
   const id = `${sound.id}-${strength}`;
-  if (sound.builtIn) return { id };
+  if (sound.builtIn) return { id, lengthMs: HIT_LENGTH_MS };
   return { id, uri: sound.uri, onsetMs: sound.onsetMs, volume: OWN_SOUND_VOLUMES[strength] };
 }

@@ -1,14 +1,14 @@
 import { View } from 'react-native';
 import { GoalPanel } from '../../components/GoalPanel';
 import { GuideSheet } from '../../components/Guide/GuideSheet';
-import { DemoCounters } from '../../components/Home/DemoCounters';
 import { MainModeCard, ModeCard } from '../../components/Home/ModeCard';
+import { Standing } from '../../components/Home/Standing';
 import { WeekPanel } from '../../components/Home/WeekPanel';
 import { MissingSensor } from '../../components/MissingSensor';
 import { NextPlanSession } from '../../components/Plan/NextPlanSession';
+import { ReminderProblem } from '../../components/ReminderProblem';
 import { Screen, ScreenBody } from '../../components/Screen';
 import { SportPicker } from '../../components/SportPicker';
-import { Tag } from '../../components/Tag';
 import { TabTitle } from '../../components/TopBar';
 import { ROUTES } from '../../constants/routes.constants';
 import { SESSION_KINDS } from '../../domain/sessionKinds';
@@ -32,11 +32,11 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen isTab>
       <TabTitle title="Thwock" titleStyle={styles.wordmark}>
-        {access.isPro && <Tag icon="star-four-points">Pro</Tag>}
-        {!access.isPro && !isAwaitingRenewal && <DemoCounters />}
+        <Standing />
       </TabTitle>
       <ScreenBody>
         {missingSensor && <MissingSensor sensor={missingSensor} />}
+        <ReminderProblem />
         <SportPicker value={settings.sport} onChange={(sport) => change({ sport })} />
         <GoalPanel />
         <NextPlanSession

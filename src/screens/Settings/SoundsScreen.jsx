@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ActionButton } from '../../components/ActionButton';
+import { Placeholder } from '../../components/Placeholder';
 import { QueryResult } from '../../components/QueryResult';
 import { RowGroup } from '../../components/RowGroup';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/Screen';
@@ -8,21 +9,29 @@ import { RecorderSheet } from '../../components/Sounds/RecorderSheet';
 import { SoundList } from '../../components/Sounds/SoundList';
 import { TopBar } from '../../components/TopBar';
 import { useOwnSoundsQuery } from '../../hooks/queries/useOwnSoundsQuery';
+import { useAccess } from '../../hooks/useAccess';
+import { useGate } from '../../hooks/useGate';
 import { useOwnSounds } from '../../hooks/useOwnSounds';
 import { useSettings } from '../../hooks/useSettings';
 import { useSoundPreview } from '../../hooks/useSoundPreview';
 
-export function SoundsScreen() {
+function Sounds() {
   const { settings, change } = useSettings();
   const { keep, remove } = useOwnSounds();
   const preview = useSoundPreview();
   const [isRecorderOpen, setIsRecorderOpen] = useState(false);
+  const list = useRef(null);
   const closeRecorder = () => setIsRecorderOpen(false);
 
+  // The newest sound is at the top.
+  function showKept() {
+    closeRecorder();
+    list.current?.scrollTo({ y: 0 });
+  }
+
   return (
-    <Screen>
-      <TopBar title="Hit sounds" />
-      <ScreenBody>
+    <>
+      <ScreenBody ref={list}>
         <RowGroup>
           <SwitchRow
             title="Dynamic hits"
@@ -47,8 +56,30 @@ export function SoundsScreen() {
       {isRecorderOpen && (
         <RecorderSheet
           onPreview={preview}
-          onKeep={(take, name) => keep(take, name, closeRecorder)}
+          onKeep={(take, name) => keep(take, name, showKept)}
           onDismiss={closeRecorder}
+        />
+      )}
+    </>
+  );
+}
+
+export function SoundsScreen() {
+  const isOpen = useAccess().sounds;
+  const gate = useGate();
+
+  return (
+    <Screen>
+      <TopBar title="Hit sounds" />
+      {isOpen ? (
+        <Sounds />
+      ) : (
+        <Placeholder
+          icon="lock"
+          title="Hit sounds come with Pro"
+          message="Your choice and your own sounds are kept."
+          actionLabel="See Pro"
+          onAction={() => gate('sounds')}
         />
       )}
     </Screen>

@@ -16,6 +16,7 @@ import { SortableBlocks } from '../../components/Workouts/SortableBlocks';
 import { durationSecOf, MAX_BLOCKS } from '../../domain/workout/workout';
 import { countOf, formatClock } from '../../helpers/format.helper';
 import { useSettings } from '../../hooks/useSettings';
+import { useTapShield } from '../../hooks/useTapShield';
 import { useWorkoutDraft } from '../../hooks/useWorkoutDraft';
 import { styles } from '../../styles/workouts.styles';
 
@@ -27,6 +28,7 @@ export function BuilderScreen({ route, navigation }) {
   const changeSettings = useSettings().change;
   const [openBlock, setOpenBlock] = useState(null);
   const scrollRef = useAnimatedRef();
+  useTapShield(blocks.length);
 
   // The list follows the chosen sport, so switch to the one that shows this workout.
   useEffect(() => {

@@ -19,6 +19,7 @@ import { useLeavePlan } from '../../hooks/mutations/useLeavePlan';
 import { usePlanQuery } from '../../hooks/queries/usePlanQuery';
 import { useAccess } from '../../hooks/useAccess';
 import { useGate } from '../../hooks/useGate';
+import { useTapShield } from '../../hooks/useTapShield';
 import { useToday } from '../../hooks/useToday';
 
 function PlanResult({ tests }) {
@@ -84,6 +85,7 @@ function MainAction({ sport, plan }) {
   const today = useToday();
   const beginPlan = useBeginPlan();
   const gate = useGate();
+  useTapShield(plan?.id);
 
   if (!plan?.next) {
     return (

@@ -1,5 +1,16 @@
-import { act, screen } from '@testing-library/react-native';
-import { launchApp, NO_DEMO, openApp, setUpPhone, wait } from '../../support/app';
+import { act, screen, within } from '@testing-library/react-native';
+import {
+  comeBackAt,
+  launchApp,
+  launchPro,
+  NO_DEMO,
+  openApp,
+  restartApp,
+  setUpPhone,
+  TODAY,
+  wait,
+} from '../../support/app';
+import { launchWithHistory, swingOn } from '../../support/history';
 import { find, storedValue, tap } from '../../support/player';
 
 async function openPaywall(store = 'new') {
@@ -24,7 +35,7 @@ test('the terms follow the chosen plan', async () => {
 test('a player who has had the trial is not offered it', async () => {
   await openPaywall('expired');
   expect(find('Subscribe')).toBeVisible();
-  expect(screen.queryByText(/days free/)).toBeNull();
+  expect(screen.queryByText(/Free for/)).toBeNull();
 });
 
 test('a purchase takes the player on to what they wanted', async () => {
@@ -88,4 +99,94 @@ test('a paying player sees no offer while the store is slow', async () => {
 
   await wait(7000);
   expect(find(/Take your grip/)).toBeVisible();
+});
+
+test('the yearly saving comes from the store’s prices, rounded down', async () => {
+  await openPaywall();
+
+  expect(find('Save 49%')).toBeVisible();
+});
+
+test('it shows the player’s own best speed', async () => {
+  await launchWithHistory([swingOn(TODAY)]);
+
+  await tap('Left in your demo');
+
+  expect(find('53 km/h')).toBeVisible();
+});
+
+test('it leads on to what is left of the demo', async () => {
+  await launchApp({ demo: { swingsLeft: 0 } });
+  await tap('Free Hitting');
+
+  await tap('1 workout');
+
+  expect(find('With the coach')).toBeVisible();
+});
+
+test('a pending payment that falls through no longer reads as pending', async () => {
+  const phone = await openPaywall('pending');
+  await tap('Start free trial');
+
+  phone.billing.setMode('new');
+  await comeBackAt(phone, `${TODAY} 11:00`);
+
+  expect(find(/didn’t go through/)).toBeVisible();
+});
+
+test('restoring spins its own button', async () => {
+  (await openPaywall()).billing.setMode('slow');
+
+  await tap('Restore purchases');
+
+  expect(
+    within(screen.getByRole('button', { name: 'Restore purchases' })).getByRole('progressbar'),
+  ).toBe(screen.getByRole('progressbar'));
+});
+
+describe('when Pro has ended', () => {
+  async function outlivePro() {
+    const phone = await launchPro({ demo: NO_DEMO });
+    phone.billing.setMode('expired');
+    await restartApp(phone);
+    await restartApp(phone);
+  }
+
+  test('Home says so', async () => {
+    await outlivePro();
+
+    expect(find('Pro has ended')).toBeVisible();
+  });
+
+  test('the paywall says that everything is kept', async () => {
+    await outlivePro();
+
+    await tap('Free Hitting');
+
+    expect(find('Everything you saved is kept.')).toBeVisible();
+  });
+});
+
+describe('when Pro could not be confirmed', () => {
+  async function outliveGrace() {
+    const phone = await launchApp({ store: 'trial', demo: NO_DEMO });
+    phone.billing.setMode('offline');
+    await comeBackAt(phone, '2027-03-25 10:00');
+    await tap('Free Hitting');
+    return phone;
+  }
+
+  test('the paywall says so, and sells nothing', async () => {
+    await outliveGrace();
+
+    expect(find('Couldn’t confirm your Pro')).toBeVisible();
+  });
+
+  test('"Try again" checks the subscription', async () => {
+    (await outliveGrace()).billing.setMode('active');
+
+    await tap('Try again');
+
+    expect(find(/Take your grip/)).toBeVisible();
+  });
 });

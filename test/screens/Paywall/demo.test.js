@@ -97,8 +97,9 @@ test('nothing is spent under Pro', async () => {
 
   phone.billing.setMode('expired');
   await restartApp(phone);
+  await tap('Pro has ended');
 
-  expect(find('10 swings · 1 workout · 5 replays')).toBeVisible();
+  expect(find('10 Free Hitting swings')).toBeVisible();
 });
 
 test('a session that is running when Pro lapses finishes as it began', async () => {
@@ -133,5 +134,5 @@ test.each([
 
   await comeBackAt(phone, time);
 
-  expect(screen.queryByText('Left in your demo') !== null).toBe(isOver);
+  expect(screen.queryByText('Couldn’t confirm Pro') !== null).toBe(isOver);
 });

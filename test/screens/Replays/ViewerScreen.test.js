@@ -45,7 +45,7 @@ test('a name that looks like SQL stays a name', async () => {
   await tap('Rename');
   type('Name', "'); DROP TABLE replays; -- 球");
   await tap('Save');
-  expect(screen.getByRole('heading')).toHaveTextContent("'); DROP TABLE replays; -- 球");
+  expect(screen.getByRole('header')).toHaveTextContent("'); DROP TABLE replays; -- 球");
 });
 
 test('the speed button steps through 1×, 0.5× and 0.25×', async () => {

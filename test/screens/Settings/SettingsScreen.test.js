@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { whip } from '../../../dev/motion/strokes';
 import { PRODUCT_IDS } from '../../../src/domain/access/entitlement';
 import { launchApp, NO_DEMO } from '../../support/app';
-import { fillDisk, find, openTab, practise, tap, type } from '../../support/player';
+import { fillDisk, find, openTab, practise, storedValue, tap, type } from '../../support/player';
 
 async function openSettings(options) {
   const phone = await launchApp(options);
@@ -57,4 +57,24 @@ test('a setting that cannot be saved says so', async () => {
   fillDisk(phone);
   await tap('mph');
   expect(find('Couldn’t save your settings yet. Your phone’s storage is full.')).toBeOnTheScreen();
+});
+
+test('tapping the preset that stands in for a locked goal does not erase that goal', async () => {
+  const phone = await launchApp({ demo: NO_DEMO, settings: { goalSwings: 75 } });
+  await openTab('Settings');
+
+  await tap('40');
+
+  expect(storedValue(phone, 'settings').goalSwings).toBe(75);
+});
+
+test('the vibration can be switched off', async () => {
+  const phone = await launchApp();
+  await openTab('Settings');
+  await tap('Vibrate on each hit');
+  await openTab('Home');
+
+  await practise(phone, whip(), 'Free Hitting');
+
+  expect(phone.seen.vibrations).toBe(0);
 });

@@ -117,7 +117,7 @@ test('switching the reminder off cancels it', async () => {
   const phone = await launchWithReminder();
   await openTab('Settings');
   await tap('Daily reminder');
-  expect(phone.reminders.calls.at(-1)).toEqual(['cancel', undefined]);
+  expect(await deliveredBy(phone, `${TODAY} 23:00`)).toEqual([]);
 });
 
 test('a denied permission leaves the switch off, and offers the phone’s settings', async () => {
@@ -140,17 +140,59 @@ test('a permission taken away later is noticed on resume', async () => {
   await comeBackAt(phone, `${TODAY} 11:00`);
 
   expect(screen.getByRole('switch', { name: /Daily reminder/ })).not.toBeChecked();
-  expect(find('Notifications are off for Thwock')).toBeVisible();
+  expect(find('Your reminder is off')).toBeVisible();
 });
 
 test('a tap on the reminder opens Home', async () => {
   const phone = await launchWithReminder();
   await openTab('Workouts');
-  await tap('Loosen Up');
+  await tap('Four-week plan');
   await lockPhone(phone);
 
   act(() => phone.reminders.tap());
   await wait(500);
 
   expect(find('Free Hitting')).toBeVisible();
+});
+
+test('moving the time before a late reminder has come moves that reminder', async () => {
+  const phone = await launchWithReminder();
+  phone.reminders.system.lateMs = 40 * MINUTE_MS;
+  await comeBackAt(phone, `${TODAY} 18:10`);
+
+  await moveTimeTo(phone, '20:00');
+
+  expect(await deliveredBy(phone, `${TODAY} 23:00`)).toEqual([`${TODAY} 20:40`]);
+});
+
+describe('a lost permission', () => {
+  async function losePermission() {
+    const phone = await launchWithReminder();
+    phone.reminders.system.isPermitted = false;
+    await comeBackAt(phone, `${TODAY} 11:00`);
+    return phone;
+  }
+
+  test('is still told on Home after a restart', async () => {
+    await restartApp(await losePermission());
+
+    expect(find('Your reminder is off')).toBeVisible();
+  });
+
+  test('is not told again once the player has answered', async () => {
+    const phone = await losePermission();
+
+    await tap('Not now');
+    await restartApp(phone);
+
+    expect(screen.queryByText('Your reminder is off')).toBeNull();
+  });
+});
+
+test('a phone with a 12-hour clock gets its times that way', async () => {
+  await launchApp({ uses24Hours: false });
+
+  await openTab('Settings');
+
+  expect(find('Around 6:00 pm')).toBeVisible();
 });
