@@ -15,7 +15,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: space.sm,
   },
-  speeds: { padding: space.md, gap: space.sm },
+  compactSpeeds: { padding: space.md, gap: space.sm },
   figures: { alignItems: 'flex-start', gap: space.sm },
   gauge: { gap: 6 },
   target: { position: 'absolute', top: -3, bottom: -3, width: 2, backgroundColor: colors.white },

@@ -2,21 +2,24 @@ import { DEMO } from '../../src/domain/access/allowance';
 import { createFakeDisk } from '../fakes/disk.fake';
 import { createFakeSqlite } from '../fakes/sqlite.fake';
 import { launchApp, restartApp, TODAY, wait } from '../support/app';
-import { RELEASED_BACKUP } from '../support/backup';
+import { damagedIn, RELEASED_BACKUP } from '../support/backup';
 import { addHistory, swingOn } from '../support/history';
-import { find, practise, startSession, storedValue, swing, tap, whips } from '../support/player';
+import {
+  find,
+  openTab,
+  practise,
+  startSession,
+  storedValue,
+  swing,
+  tap,
+  whips,
+} from '../support/player';
 import { expectWarnings } from '../support/warnings';
 
-const PAGE_BYTES = 4096;
-
-/** Launches on a database in which the first page of `table` is zeroed. */
 async function launchDamagedIn(table) {
   const sqlite = createFakeSqlite(createFakeDisk());
   await addHistory(sqlite, [swingOn(TODAY)]);
-  const [{ rootpage }] = sqlite.query(`SELECT rootpage FROM sqlite_schema WHERE name = '${table}'`);
-  const databaseFile = sqlite
-    .exportFile()
-    .fill(0, (rootpage - 1) * PAGE_BYTES, rootpage * PAGE_BYTES);
+  const databaseFile = damagedIn(sqlite, table);
 
   expectWarnings(/malformed/);
   return launchApp({ databaseFile, demo: DEMO, settings: { crashReports: true } });
@@ -38,6 +41,16 @@ test('damage that a swing would meet is found before the demo is spent', async (
 
 test('damage is reported once', async () => {
   expect((await launchDamagedIn('days')).seen.reported).toHaveLength(1);
+});
+
+test('damaged data is not saved as a backup, which could never be restored', async () => {
+  const phone = await launchDamagedIn('replaySamples');
+  await openTab('Settings');
+
+  await tap('Save a backup');
+
+  expect(find('Your saved data is damaged')).toBeVisible();
+  expect(phone.pickers.folder.size).toBe(0);
 });
 
 describe('starting afresh', () => {

@@ -21,15 +21,21 @@ export const timedBlock = (stroke, target, restSec = 0) => ({
   type: 'timed',
 });
 
-/** Launches with a saved workout called "Mine", and opens it. */
-export async function openOwnWorkout(blocks, options) {
+/** Launches with these tennis workouts saved. */
+export async function openWorkoutsTab(workouts, options) {
   const phone = await setUpPhone(options);
   const database = await openDatabase(phone.sqlite);
-  await database.write((db) =>
-    saveWorkout(db, { id: 'mine', name: 'Mine', sport: 'tennis', blocks }),
-  );
+  await database.write(async (db) => {
+    for (const workout of workouts) await saveWorkout(db, { sport: 'tennis', ...workout });
+  });
   await openApp(phone);
   await openTab('Workouts');
+  return phone;
+}
+
+/** Launches with a saved workout called "Mine", and opens it. */
+export async function openOwnWorkout(blocks, options) {
+  const phone = await openWorkoutsTab([{ id: 'mine', name: 'Mine', blocks }], options);
   await tap('Mine');
   return phone;
 }

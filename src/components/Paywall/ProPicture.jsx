@@ -11,11 +11,11 @@ import { colors } from '../../theme';
 // Each racket's turn about the hand, in degrees. The last one meets the ball.
 const RACKET_ANGLES = [-84, -58, -28, 8];
 const TRAIL = [
-  [226, 28, 1.5],
-  [240, 22, 2],
-  [256, 18, 2.5],
-  [274, 16, 3],
-  [296, 18, 8],
+  [227, 28, 1.5],
+  [238, 23, 2],
+  [250, 20, 2.5],
+  [263, 19, 3],
+  [280, 20, 8],
 ];
 
 /** A swing's ribbon on the sport's court, with the player's own best speed if they have one. */
@@ -26,7 +26,7 @@ export function ProPicture() {
   return (
     <View style={[styles.picture, { backgroundColor: colors.court[sport] }]}>
       <Svg
-        viewBox={best ? '0 0 328 104' : '50 0 328 104'}
+        viewBox={best ? '-26 0 328 104' : '42 0 328 104'}
         width="100%"
         height="100%"
         preserveAspectRatio="xMidYMax meet"
@@ -40,7 +40,7 @@ export function ProPicture() {
           </LinearGradient>
         </Defs>
         <Path
-          d="M0 96H400M250 96l40-40h110"
+          d="M-80 96H440M250 96l40-40h150"
           stroke={colors.white}
           strokeWidth={2}
           opacity={0.3}

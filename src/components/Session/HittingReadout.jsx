@@ -70,7 +70,7 @@ export function HittingReadout({ session, live: { run, swings }, isRoomy }) {
         <Verdict run={run} last={last} wantsSpeed={wantsSpeed} showsSpeeds={showsSpeeds} />
       </View>
       {showsSpeeds && (
-        <Panel style={styles.speeds}>
+        <Panel style={!isRoomy && styles.compactSpeeds}>
           <Speeds isRoomy={isRoomy} swings={swings} sport={session.settings.sport} />
           {hasHits && (
             <Row>

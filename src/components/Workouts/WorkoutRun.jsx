@@ -1,4 +1,5 @@
 import { EFFORT_LABELS } from '../../constants/labels.constants';
+import { PHASES } from '../../constants/session.constants';
 import { formatPercent } from '../../helpers/format.helper';
 import { blockPluralOf, targetTextOf } from '../../helpers/workoutText.helper';
 import { useBackGuard } from '../../hooks/useBackGuard';
@@ -19,7 +20,7 @@ import { WorkoutSummary } from './WorkoutSummary';
 
 function nextTextOf(run, { tip }) {
   if (tip && run.spans.length === 0) return tip;
-  const next = run.blocks[stageOf(run).phase === 'work' ? run.index + 1 : run.index];
+  const next = run.blocks[stageOf(run).phase === PHASES.work ? run.index + 1 : run.index];
   return next ? `Next: ${blockPluralOf(next)}, ${targetTextOf(next)}` : 'Last block';
 }
 
@@ -34,7 +35,7 @@ export function WorkoutRun({ workout }) {
   const share = overallShareOf(run);
   const end = { icon: 'stop', label: 'End', action: session.stop };
   const controls =
-    run.phase === 'paused'
+    run.phase === PHASES.paused
       ? [{ icon: 'play', label: 'Resume', action: session.start, isMain: true }, end]
       : [
           { icon: 'pause', label: 'Pause', action: session.pause },

@@ -5,16 +5,24 @@ import {
   mirrored,
   onArm,
   repeated,
+  samplesOf,
   turnedOver,
 } from '../../../dev/motion/motion';
 import { drop, flick } from '../../../dev/motion/moves';
 import { SHAPES } from '../../../dev/motion/shapes';
-import { whip } from '../../../dev/motion/strokes';
+import { slowPush, whip } from '../../../dev/motion/strokes';
 import { openHeadlessSession, swingsIn } from '../../../scripts/recordings/headlessSession';
 import { samplesAround, swingsOf } from '../../support/detection';
 
 test('a dropped phone leaves no swing', async () => {
   expect(await swingsOf(drop())).toEqual([]);
+});
+
+test('a phone that flies out of the hand in a push leaves no swing', async () => {
+  const [{ timing }] = await swingsIn(samplesOf(slowPush()));
+  const untilItSlips = { ...slowPush(), durationMs: timing.peakMs + 20 };
+
+  expect(await swingsOf(inSequence(untilItSlips, drop()))).toEqual([]);
 });
 
 test('a whip after a drop counts', async () => {

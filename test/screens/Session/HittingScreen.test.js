@@ -71,6 +71,16 @@ test('a swing that beats the all-time record is celebrated', async () => {
   expect(find('New record!')).toBeVisible();
 });
 
+test('a slower swing leaves the record standing for the next one', async () => {
+  const phone = await launchWithHistory([swingOn(TODAY, { peakAngVel: 25 })]);
+  await startSession('Free Hitting');
+
+  await swing(phone, whip('forehand', 18));
+  await swing(phone, whip('forehand', 22));
+
+  expect(phone.speech.started).toEqual([]);
+});
+
 test('a record that does not raise the number on show passes without a word', async () => {
   const phone = await launchApp();
   await practise(phone, flick(19.7, 400));

@@ -9,7 +9,7 @@ import {
   TODAY,
   wait,
 } from '../../support/app';
-import { pickBackup, RELEASED_BACKUP, saveFile } from '../../support/backup';
+import { damagedIn, pickBackup, RELEASED_BACKUP, saveFile, sqliteOn } from '../../support/backup';
 import { launchWithHistory, swingOn } from '../../support/history';
 import {
   fillDisk,
@@ -130,6 +130,32 @@ test.each([
   expect(find('Today: 1 of 20 swings')).toBeVisible();
 });
 
+test('a backup is refused for damage in a part that only a replay would read', async () => {
+  const sqlite = await sqliteOn(RELEASED_BACKUP);
+
+  await pickBackup(await launchApp(), damagedIn(sqlite, 'replaySamples'));
+
+  expect(find(/is damaged/)).toBeVisible();
+});
+
+test('a backup is refused if a sound’s name leads out of its folder', async () => {
+  const sqlite = await sqliteOn(RELEASED_BACKUP);
+  sqlite.query(`UPDATE backupSounds SET fileName = '../SQLite/thwock.db'`);
+
+  await pickBackup(await launchApp(), sqlite.exportFile());
+
+  expect(find(/is damaged/)).toBeVisible();
+});
+
+test('a restore leaves no log of the old database for the new one to read', async () => {
+  const phone = await launchWithOneSwing();
+  phone.dataFiles.append('thwock.db-wal', 'pages of the old database');
+
+  await restore(phone, RELEASED_BACKUP);
+
+  expect(phone.dataFiles.exists('thwock.db-wal')).toBe(false);
+});
+
 test('a backup on a full disk says so, and saves no part of a file', async () => {
   const phone = await launchWithOneSwing();
   await openTab('Settings');
@@ -161,6 +187,19 @@ describe('exported swings', () => {
         'Path (degrees up)': '-12',
       },
     ]);
+  });
+
+  test('are all there, though they are read a thousand at a time', async () => {
+    const phone = await launchWithOneSwing();
+    for (let doublings = 0; doublings < 11; doublings += 1) {
+      phone.sqlite.query('INSERT INTO swings SELECT * FROM swings');
+    }
+
+    const lines = String(await saveFile(phone, 'Export swings'))
+      .trim()
+      .split('\r\n');
+
+    expect(lines).toHaveLength(1 + 2048);
   });
 
   test('keep a name that looks like a formula as text', async () => {

@@ -75,3 +75,14 @@ test('a workout that was left early is marked so', async () => {
 
   expect(find(/Not finished/)).toBeVisible();
 });
+
+test('deleting all of a day’s swings breaks the streak there', async () => {
+  await openStats([swingOn('2027-03-08'), swingOn('2027-03-09', { session }), swingOn(TODAY)]);
+  await tap('Session history');
+  await tap('Free Hitting');
+
+  await remove('session');
+  await tap('Back');
+
+  expect(find('Current streak: 1 day')).toBeVisible();
+});

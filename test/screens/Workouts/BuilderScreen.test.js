@@ -95,6 +95,18 @@ test('a failed save says so, and keeps the workout in the builder', async () => 
   expect(find('Name')).toHaveDisplayValue('Mine copy');
 });
 
+test('a save that works ends the message of one that failed', async () => {
+  const phone = await openOwnWorkout([repsBlock('dink', 5)]);
+  await tap('Copy');
+  fillDisk(phone);
+  await tap('Save');
+
+  phone.disk.setFull(false);
+  await tap('Save');
+
+  expect(screen.queryByText(/Couldn’t save/)).toBeNull();
+});
+
 test('a built-in workout can be copied', async () => {
   await launchPro();
   await openTab('Workouts');
