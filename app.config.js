@@ -13,7 +13,7 @@ module.exports = {
   icon: './assets/icons/icon.png',
   android: {
     package: 'app.thwock',
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',

@@ -131,9 +131,10 @@ test.each([
 });
 
 test('a backup is refused for damage in a part that only a replay would read', async () => {
-  const sqlite = await sqliteOn(RELEASED_BACKUP);
+  const phone = await launchWithOneSwing();
+  const sqlite = await sqliteOn(await saveFile(phone, 'Save a backup'));
 
-  await pickBackup(await launchApp(), damagedIn(sqlite, 'replaySamples'));
+  await pickBackup(phone, damagedIn(sqlite, 'replaySamples'));
 
   expect(find(/is damaged/)).toBeVisible();
 });
