@@ -13,10 +13,20 @@ async function takeScreenshots(app) {
   await app.see('Pro');
   await app.dev('Add sample history');
 
+  await app.openTab('Stats');
+  await shoot('stats');
+
+  await app.openTab('Workouts');
+  await app.tap('Four-week plan');
+  await app.tap('Begin the plan');
+  await app.tap('Back');
+  await shoot('workouts');
+
+  await app.openTab('Home');
   await app.tap('Free Hitting');
   await app.tap('Got it');
   await app.see('Swing when you’re ready');
-  for (const motion of ['Rally of 8', 'Backhand', 'Whip', 'Backhand', 'Whip']) {
+  for (const motion of ['Rally of 8', 'Backhand', 'Whip', 'Backhand', 'Topspin']) {
     await app.swing(motion);
   }
   await shoot('hitting');
@@ -24,12 +34,8 @@ async function takeScreenshots(app) {
   await app.tap('Done');
   await shoot('home');
 
-  await app.recordReplay('Whip');
+  await app.recordReplay('Topspin');
   await shoot('replay');
-  await app.tap('Back');
-
-  await app.openTab('Stats');
-  await shoot('stats');
 }
 
 async function main() {
