@@ -39,7 +39,15 @@ const ITERATOR_HELPER =
   '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
   ':not([callee.object.callee.object.name="Object"])';
 
-const hermesRules = {
+const FLATTENED_VIEW = {
+  selector:
+    'JSXOpeningElement[name.name="View"]:has(JSXAttribute[name.name=/^aria-(label|live)$/])' +
+    ':not(:has(JSXAttribute[name.name=/^(accessible|collapsable)$/]))',
+  message:
+    'Android may flatten this away from TalkBack. Add `accessible` or `collapsable={false}`.',
+};
+
+const phoneRules = {
   'no-restricted-globals': [
     'error',
     ...['FinalizationRegistry', 'Iterator', 'crypto', 'document', 'localStorage'].map((name) => ({
@@ -58,7 +66,7 @@ const hermesRules = {
     { object: 'Intl', property: 'RelativeTimeFormat', message },
     { object: 'Intl', property: 'Segmenter', message },
   ],
-  'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }],
+  'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER, message }, FLATTENED_VIEW],
 };
 
 const impure = 'domain/ is pure: hand it the time, the chance or the reading as an argument.';
@@ -71,19 +79,19 @@ const domainRules = {
     { patterns: [{ regex: '^(?!\\.|(d3-[a-z]+|dayjs|three|zod)$)', message: impure }] },
   ],
   'no-restricted-globals': [
-    ...hermesRules['no-restricted-globals'],
+    ...phoneRules['no-restricted-globals'],
     ...['performance', 'setTimeout', 'setInterval', 'require'].map((name) => ({
       name,
       message: impure,
     })),
   ],
   'no-restricted-properties': [
-    ...hermesRules['no-restricted-properties'],
+    ...phoneRules['no-restricted-properties'],
     { object: 'Date', property: 'now', message: impure },
     { object: 'Math', property: 'random', message: impure },
   ],
   'no-restricted-syntax': [
-    ...hermesRules['no-restricted-syntax'],
+    ...phoneRules['no-restricted-syntax'],
     { selector: READS_THE_CLOCK, message: impure },
   ],
 };
@@ -109,7 +117,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': ['error', { zones }],
     },
   },
-  { files: ['src/**', 'App.js', 'index.js'], rules: hermesRules },
+  { files: ['src/**', 'App.js', 'index.js'], rules: phoneRules },
   { files: ['src/domain/**', 'src/reducers/**'], rules: domainRules },
   {
     files: ['scripts/**', 'test/**', '**/*.config.js'],

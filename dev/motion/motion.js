@@ -79,8 +79,7 @@ export function fromPose(up, motion) {
 }
 
 /** Where up is on the phone's axes after it has turned at the rate `turn` for `seconds`. */
-export const upAfter = (up, turn, seconds) =>
-  rotated(up, rotationAbout(turn, -lengthOf(turn) * seconds));
+const upAfter = (up, turn, seconds) => rotated(up, rotationAbout(turn, -lengthOf(turn) * seconds));
 
 export const clippedTo = ({ x, y, z }, limit) => ({
   x: clamp(x, -limit, limit),

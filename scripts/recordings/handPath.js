@@ -10,11 +10,7 @@ import { replayModelOf } from '../../src/domain/replay/replayModel';
 const SCORED_MS = 400;
 
 /** The model of the replay that saving `swing` would give, by way of its blob. */
-export function modelOfSwing(
-  samples,
-  swing,
-  { hand = 'right', rangeRadS = COMMON_RANGE_RAD_S } = {},
-) {
+function modelOfSwing(samples, swing, { hand = 'right', rangeRadS = COMMON_RANGE_RAD_S } = {}) {
   const clip = withinRange(around(samples, swing.timing.peakMs, CLIP_MS.before), rangeRadS);
   const { blob, peakIndex } = recordMotion(clip, { ...swing.timing, rangeRadS });
   return replayModelOf({ ...swing, hand, peakIndex }, blob);

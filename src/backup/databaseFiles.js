@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { FILES } from '../constants/files.constants';
 
 /** A database is its file and any of SQLite's logs beside it. A stale log would corrupt the next one. */
-export const LOG_SUFFIXES = ['-wal', '-shm', '-journal'];
+const LOG_SUFFIXES = ['-wal', '-shm', '-journal'];
 
 export async function removeDatabase({ dataFiles, sqlite }, file) {
   await sqlite.close(file);

@@ -30,7 +30,12 @@ export function Choices({ label, labels, value, onChange }) {
   const { length } = Object.keys(labels);
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor }]}>
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor }]}
+    >
       {Object.entries(labels).map(([choice, text]) => (
         <Choice
           key={choice}

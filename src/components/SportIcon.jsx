@@ -10,6 +10,7 @@ export function SportIcon({ sport }) {
 
   return (
     <View
+      collapsable={false}
       role="img"
       aria-label={SPORT_LABELS[sport]}
       style={[styles.sportTile, { backgroundColor: ground }]}

@@ -9,7 +9,7 @@ import { Tappable } from './Tappable';
 
 export function SportPicker({ value, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Sport" style={styles.sports}>
+    <View collapsable={false} role="radiogroup" aria-label="Sport" style={styles.sports}>
       {SPORT_IDS.map((sport) => {
         const isChosen = sport === value;
         const ground = isChosen ? colors.court[sport] : colors.white;

@@ -15,7 +15,7 @@ const PURPOSES = {
 };
 
 /** "Backhand", "Bandeja" */
-export const blockNameOf = ({ name, stroke }) => name ?? BLOCK_LABELS[stroke];
+const blockNameOf = ({ name, stroke }) => name ?? BLOCK_LABELS[stroke];
 
 export const blockPluralOf = (block) => ODD_PLURALS[blockNameOf(block)] ?? `${blockNameOf(block)}s`;
 

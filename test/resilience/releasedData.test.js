@@ -88,12 +88,16 @@ describe.each(FORMATS)('data in %s', (format) => {
     expect(phone.speech.started.at(-1)).toBe('Backhands. Two. Go.');
   });
 
-  test('keeps the settings and the player’s sound', async () => {
+  test('keeps the settings', async () => {
     await launch();
     await openTab('Settings');
     expect(screen.getByRole('radio', { name: 'Club' })).toBeChecked();
     expect(screen.getByRole('switch', { name: /Daily reminder/ })).toBeChecked();
+  });
 
+  test('keeps the player’s sound', async () => {
+    await launch();
+    await openTab('Settings');
     await tap('Hit sounds');
     expect(screen.getByRole('radio', { name: /Clap/ })).toBeChecked();
   });

@@ -47,7 +47,7 @@ export function ProductPicker({ billing: { busyWith, message, purchase } }) {
   const chosen = products.find((product) => product.productId === chosenId) ?? products[0];
   return (
     <>
-      <View role="radiogroup" aria-label="Subscription" style={styles.products}>
+      <View collapsable={false} role="radiogroup" aria-label="Subscription" style={styles.products}>
         {products.map((product) => (
           <ProductOption
             key={product.productId}

@@ -9,7 +9,12 @@ export function ViewChoices({ playback }) {
   const { view: chosen, setView } = useStore(playback);
 
   return (
-    <View role="radiogroup" aria-label="View" style={[styles.floating, styles.views]}>
+    <View
+      collapsable={false}
+      role="radiogroup"
+      aria-label="View"
+      style={[styles.floating, styles.views]}
+    >
       {Object.entries(VIEW_LABELS).map(([view, label]) => (
         <StageButton
           key={view}

@@ -6,7 +6,7 @@ import { NECK_HEIGHT_M } from './stance';
 // An illustrative player of 1.78 m, who stands at the origin, faces -z, and follows the hand.
 
 export const ARM_M = 0.66;
-export const TORSO_M = 0.5;
+const TORSO_M = 0.5;
 const SHOULDER_M = 0.19;
 const TORSO_RADIUS_M = 0.22;
 const MAX_LEAN_M = 0.18;

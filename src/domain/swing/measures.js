@@ -11,7 +11,7 @@ const CONTACT_NEAR_PEAK_MS = 300;
 const NEEDED_MS = 500;
 const THROUGH_CONTACT_MS = 100;
 const OVERHEAD_DEG = 15;
-export const SPIN_DEG = 30;
+const SPIN_DEG = 30;
 
 export const SPINS = ['topspin', 'flat', 'slice'];
 

@@ -2,7 +2,7 @@ import { FOLLOW_THROUGH_MS } from './bursts';
 import { belongsTo, carriesTheHand, isLike, isSurelyAStroke, WIND_UP } from './strokeRules';
 
 /** The longest from a stroke's peak to its count: by then any stroke that it led to has ended. */
-export const LONGEST_WAIT_MS = WIND_UP.withinMs + FOLLOW_THROUGH_MS;
+const LONGEST_WAIT_MS = WIND_UP.withinMs + FOLLOW_THROUGH_MS;
 
 /** Decides which bursts are strokes, and reports those in order. */
 export function createStrokeJudge(onStroke) {
