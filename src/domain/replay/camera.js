@@ -20,6 +20,8 @@ const ELEVATION_LIMITS = [0.03, 1.5];
 const DISTANCE_LIMITS_M = [1.3, 45];
 // Room for the controls that float over the top and the foot of the picture.
 const MARGIN = 1.2;
+// An overhead's ring and peak marker are the top of the picture.
+const ABOVE_CONTACT_M = 0.55;
 // Any nearer, and the figure would hide a small stroke such as a dink.
 const NEAREST_FRAMING_M = 3.2;
 // The camera stays on the stroke until it is this many times as far as it opened.
@@ -63,6 +65,7 @@ export function createCameraRig(model, aspect) {
   const stroke = [
     ...model.swingPoses.map((pose) => pointOnRacket(pose, SPORTS[model.sport].sweetSpotM + 0.25)),
     ...model.swingPoses.map((pose) => pose.hand),
+    model.contactPoint.clone().addScaledVector(UP, ABOVE_CONTACT_M),
     new Vector3(0, 0, 0),
     new Vector3(0, NECK_HEIGHT_M + 0.4, 0),
   ].map((point) => point.clone().add(stance));
