@@ -1,6 +1,5 @@
-import { Dialog, Portal, useTheme } from 'react-native-paper';
-import { useCoversScreen } from '../hooks/useCoversScreen';
-import { ActionButton } from './ActionButton';
+import { useTheme } from 'react-native-paper';
+import { DialogBox } from './DialogBox';
 import { Note } from './Note';
 
 export function Confirmation({
@@ -13,29 +12,19 @@ export function Confirmation({
   onCancel,
 }) {
   const theme = useTheme();
-  useCoversScreen();
+  const actions = [
+    { label: cancelLabel, onPress: onCancel },
+    {
+      label: confirmLabel,
+      textColor: isHarmless ? undefined : theme.colors.error,
+      onPress: onConfirm,
+    },
+  ];
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={onCancel}>
-        <Dialog.Title>{title}</Dialog.Title>
-        <Dialog.Content>
-          <Note>{message}</Note>
-        </Dialog.Content>
-        <Dialog.Actions>
-          <ActionButton mode="text" onPress={onCancel}>
-            {cancelLabel}
-          </ActionButton>
-          <ActionButton
-            mode="text"
-            textColor={isHarmless ? undefined : theme.colors.error}
-            onPress={onConfirm}
-          >
-            {confirmLabel}
-          </ActionButton>
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <DialogBox title={title} actions={actions} onDismiss={onCancel}>
+      <Note>{message}</Note>
+    </DialogBox>
   );
 }
 
