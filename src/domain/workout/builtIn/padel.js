@@ -1,4 +1,6 @@
 import { easy, flatOut, named, reps, timed } from '../blocks';
+import { calledBallsWorkout } from './calledBalls';
+
 export const PADEL_WORKOUTS = [
   {
     kind: 'warmup',
@@ -69,16 +71,5 @@ export const PADEL_WORKOUTS = [
       named('Smash', flatOut(reps('overhead', 5, 0))),
     ],
   },
-  {
-    kind: 'called',
-    name: 'Either Corner',
-    tip: 'Come back to ready after each swing, and wait for the call.',
-    blocks: [
-      easy(reps('mixed', 8, 15)),
-      reps('called', 12, 20),
-      reps('volley', 10, 15),
-      reps('called', 16, 25),
-      reps('called', 12, 0),
-    ],
-  },
+  calledBallsWorkout({ name: 'Either Corner', touch: 'volley' }),
 ];

@@ -1,4 +1,5 @@
 import { easy, named, reps, timed } from '../blocks';
+import { calledBallsWorkout } from './calledBalls';
 
 export const PICKLEBALL_WORKOUTS = [
   {
@@ -57,16 +58,5 @@ export const PICKLEBALL_WORKOUTS = [
       timed('forehand', 20, 0),
     ],
   },
-  {
-    kind: 'called',
-    name: 'Left or Right',
-    tip: 'Come back to ready after each swing, and wait for the call.',
-    blocks: [
-      easy(reps('mixed', 8, 15)),
-      reps('called', 12, 20),
-      reps('dink', 10, 15),
-      reps('called', 16, 25),
-      reps('called', 12, 0),
-    ],
-  },
+  calledBallsWorkout({ name: 'Left or Right', touch: 'dink' }),
 ];

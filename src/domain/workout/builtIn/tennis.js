@@ -1,4 +1,5 @@
 import { easy, flatOut, reps, timed } from '../blocks';
+import { calledBallsWorkout } from './calledBalls';
 
 export const TENNIS_WORKOUTS = [
   {
@@ -58,16 +59,5 @@ export const TENNIS_WORKOUTS = [
       timed('volley', 30, 0),
     ],
   },
-  {
-    kind: 'called',
-    name: 'Read and React',
-    tip: 'Come back to ready after each swing, and wait for the call.',
-    blocks: [
-      easy(reps('mixed', 8, 15)),
-      reps('called', 12, 20),
-      reps('volley', 10, 15),
-      reps('called', 16, 25),
-      reps('called', 12, 0),
-    ],
-  },
+  calledBallsWorkout({ name: 'Read and React', touch: 'volley' }),
 ];
