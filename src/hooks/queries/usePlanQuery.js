@@ -4,11 +4,13 @@ import { selectTests } from '../../database/workoutResults.sql';
 import { planProgressOf } from '../../domain/workout/plan';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-/** Where the player stands in a sport's plan, with its tests, or null if they are not on it. */
+/** Where the player stands in a sport's plan, or null if they are not on it. A complete one has its `tests`. */
 export const usePlanQuery = (sport) =>
   useDatabaseQuery(KEYS.plan(sport), async (db) => {
     const plan = await selectPlan(db, sport);
-    return (
-      plan && { ...planProgressOf(plan), tests: await selectTests(db, { sport, planId: plan.id }) }
-    );
+    if (!plan) return null;
+
+    const progress = planProgressOf(plan);
+    if (progress.next) return progress;
+    return { ...progress, tests: await selectTests(db, { sport, planId: plan.id }) };
   });
