@@ -11,7 +11,7 @@ const Total = ({ noun, count }) => (
 );
 
 const Streak = ({ label, days }) => (
-  <Figure label={label} value={formatCount(days)} unit={days === 1 ? 'day' : 'days'} />
+  <Figure label={label} value={formatCount(days)} unit={nounFor(days, 'day')} />
 );
 
 export function TotalsPanel({ totals }) {

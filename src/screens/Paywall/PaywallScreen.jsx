@@ -4,7 +4,7 @@ import { ProOffer } from '../../components/Paywall/ProOffer';
 import { Placeholder } from '../../components/Placeholder';
 import { Screen } from '../../components/Screen';
 import { TopBar } from '../../components/TopBar';
-import { useStanding } from '../../hooks/useAccess';
+import { useIsAwaitingRenewal, useStanding } from '../../hooks/useAccess';
 import { useCore } from '../../hooks/useCore';
 import { useLeave } from '../../hooks/useLeave';
 
@@ -12,6 +12,7 @@ import { useLeave } from '../../hooks/useLeave';
 export function PaywallScreen({ route, navigation }) {
   const { feature, next } = route.params ?? {};
   const standing = useStanding();
+  const isAwaitingRenewal = useIsAwaitingRenewal();
   const isPro = standing === 'pro';
   const leave = useLeave();
 
@@ -26,7 +27,7 @@ export function PaywallScreen({ route, navigation }) {
     else if (isPro) leave();
   }, [isPro, next, navigation, leave]);
 
-  const isWaiting = !hasAnswer || isPro || (standing === 'unconfirmed' && isChecking);
+  const isWaiting = !hasAnswer || isPro || isAwaitingRenewal;
 
   return (
     <Screen>
